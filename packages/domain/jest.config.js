@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'domain',
+  rootDir: '../..',
+  roots: ['<rootDir>/packages/domain'],
+};
