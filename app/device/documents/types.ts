@@ -20,3 +20,50 @@ export interface PreparedDocument {
   mime: AttachmentMimeType;
   bytes: Uint8Array<ArrayBuffer>;
 }
+
+export type PhotoType = 'jpeg' | 'png' | 'heic';
+
+/** A file as a picker returned it. Its name is for messages only: it may misstate the type. */
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Reads at most `byteCount` bytes from the start. */
+  readHeader(byteCount: number): Promise<Uint8Array>;
+  readBytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Deletes the picker's copy, if the picker made one. */
+  release?(): void;
+}
+
+/** The pickers of this device. Each resolves to an empty array if the user cancels. */
+export interface Pickers {
+  pickPhotos(): Promise<PickedFile[]>;
+  pickFiles(): Promise<PickedFile[]>;
+  takePhoto(request: CameraRequest): Promise<PickedFile[] | 'denied'>;
+  /** Returns, once, the photo that `userId` was taking when Android killed the app. */
+  recoverPhoto(userId: string): Promise<RecoveredPhoto | undefined>;
+}
+
+export interface CameraRequest {
+  userId: string;
+  expenseId: string;
+  /** Awaited before a camera opens that may cause the system to kill the app. */
+  saveDraft(): Promise<void>;
+}
+
+export interface RecoveredPhoto {
+  expenseId: string;
+  files: PickedFile[];
+}
+
+/** Bytes made available at a URI, for APIs that take no bytes. */
+export interface TemporaryFile {
+  uri: string;
+  release(): void;
+}
+
+export type PdfProblem = 'password_required' | 'damaged';
+
+export interface Size {
+  width: number;
+  height: number;
+}
