@@ -13,6 +13,11 @@ const decidedByReviewer = {
   orderBy: { decided_at: 'desc' },
 } as const;
 
+const latestReviewChange = {
+  where: { reviewer_ids: 'array-contains' },
+  orderBy: latestUpdateFirst,
+} as const;
+
 /** Every query that the app runs. Tests run each against the rules. */
 export const clientQueries = {
   trips: { collection: 'travelRequests', where: { owner_id: '==' }, orderBy: latestUpdateFirst },
@@ -38,10 +43,22 @@ export const clientQueries = {
     orderBy: latestSpendFirst,
   },
   expensesByDate: { collection: 'expenses', where: { owner_id: '==', spent_on: '==' } },
+  expensesByTripsAndStatus: {
+    collection: 'expenses',
+    where: { owner_id: '==', trip_id: 'in', status: '==' },
+  },
   pendingTrips: { collection: 'travelRequests', ...pendingReview },
   pendingExpenses: { collection: 'expenses', ...pendingReview },
   decidedTrips: { collection: 'travelRequests', ...decidedByReviewer },
   decidedExpenses: { collection: 'expenses', ...decidedByReviewer },
+  // One record of each signals a change beyond the loaded pages, which outdates the counts.
+  changedExpenses: {
+    collection: 'expenses',
+    where: { owner_id: '==' },
+    orderBy: latestUpdateFirst,
+  },
+  changedReviewTrips: { collection: 'travelRequests', ...latestReviewChange },
+  changedReviewExpenses: { collection: 'expenses', ...latestReviewChange },
   // `owner_id` is the expense's owner, also when a reviewer asks.
   attachments: { collection: 'attachments', where: { owner_id: '==', expense_id: '==' } },
   categories: { collection: 'categories', where: { org_id: '==' } },
