@@ -1,0 +1,5 @@
+import { styled, View } from '@tamagui/core';
+
+export const Column = styled(View, { minWidth: 0, minHeight: 0 });
+
+export const Row = styled(View, { flexDirection: 'row', alignItems: 'center', minWidth: 0 });

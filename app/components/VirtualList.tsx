@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { CardSegment, Divider } from './Card';
+import { ContentColumn } from './Screen';
+import { Column } from './Stack';
+
+export interface VirtualListProps<Item> {
+  items: readonly Item[];
+  /** Keep it referentially stable, or every visible row renders again. */
+  renderItem: (item: Item) => ReactElement;
+  /** Consecutive items with the same key share one card and one title. */
+  getGroupKey?: (item: Item) => string | null;
+  renderGroupTitle?: (firstItem: Item) => ReactElement;
+  /** Set when `renderItem` draws its own card. */
+  hasSeparateRows?: boolean;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
+  onRefresh?: () => Promise<void>;
+}
+
+interface Entry<Item> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** New rows arrive at the top and must be visible there, not scrolled out of view. */
+const SCROLL_ANCHORING = { disabled: true };
+
+function groupItems<Item>(
+  items: readonly Item[],
+  getGroupKey?: (item: Item) => string | null,
+): Entry<Item>[] {
+  const keys = items.map((item) => getGroupKey?.(item) ?? '');
+  return items.map((item, index) => ({
+    item,
+    isFirst: keys[index] !== keys[index - 1],
+    isLast: keys[index] !== keys[index + 1],
+  }));
+}
+
+/** A list of any length whose rows are drawn as cards. Only the visible rows are mounted. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  getGroupKey,
+  renderGroupTitle,
+  hasSeparateRows = false,
+  header,
+  footer,
+  onEndReached,
+  onRefresh,
+}: VirtualListProps<Item>): ReactElement {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const entries = useMemo(() => groupItems(items, getGroupKey), [items, getGroupKey]);
+
+  const renderEntry = useCallback(
+    ({ item: { item, isFirst, isLast } }: { item: Entry<Item> }) =>
+      hasSeparateRows ? (
+        <ContentColumn paddingBottom="md">{renderItem(item)}</ContentColumn>
+      ) : (
+        <ContentColumn paddingBottom={isLast ? 'lg' : 0}>
+          {isFirst && renderGroupTitle && (
+            <Column paddingBottom="sm">{renderGroupTitle(item)}</Column>
+          )}
+          <CardSegment isFirst={isFirst} isLast={isLast}>
+            {renderItem(item)}
+            {!isLast && <Divider />}
+          </CardSegment>
+        </ContentColumn>
+      ),
+    [hasSeparateRows, renderGroupTitle, renderItem],
+  );
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.item.id}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <ContentColumn gap="md" paddingTop="xs" paddingBottom={header ? 'md' : 0}>
+          {header}
+        </ContentColumn>
+      }
+      ListFooterComponent={<ContentColumn paddingBottom="sm">{footer}</ContentColumn>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && handleRefresh}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+const { createNativeProject } = require('./jest.native');
+
+module.exports = createNativeProject('android');
