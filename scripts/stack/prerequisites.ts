@@ -1,0 +1,16 @@
+import { execa } from 'execa';
+import which from 'which';
+import { UsageError } from '../processes/runScript';
+
+/** Throws a UsageError that names the first missing prerequisite of the emulators. */
+export async function checkEmulatorPrerequisites(): Promise<void> {
+  if (!(await which('firebase', { nothrow: true }))) {
+    throw new UsageError(
+      'The Firebase CLI is not on PATH: install it with "npm install --global firebase-tools@14".',
+    );
+  }
+  // macOS has a `java` stub on PATH even when no runtime is installed.
+  if ((await execa('java', ['-version'], { reject: false })).failed) {
+    throw new UsageError('The Firestore emulator needs Java: install Java 17 or newer on PATH.');
+  }
+}

@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'adapters',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/adapters'],
+};
