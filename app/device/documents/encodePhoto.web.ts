@@ -1,16 +1,17 @@
+import pTimeout from 'p-timeout';
+
 import { getStoredSize, JPEG_QUALITY, MAX_PNG_BYTES } from './photoSettings';
 import { RefusalError } from './refusal';
 import type { PhotoType, PreparedDocument } from './types';
-import { withTimeout } from './withTimeout';
 
 const CONVERTER_DOWNLOAD_TIMEOUT_MS = 60_000;
 
 async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
-  const { heicTo } = await withTimeout(import('heic-to'), CONVERTER_DOWNLOAD_TIMEOUT_MS).catch(
-    (cause: unknown) => {
-      throw new RefusalError('converter_unavailable', { cause });
-    },
-  );
+  const { heicTo } = await pTimeout(import('heic-to'), {
+    milliseconds: CONVERTER_DOWNLOAD_TIMEOUT_MS,
+  }).catch((cause: unknown) => {
+    throw new RefusalError('converter_unavailable', { cause });
+  });
   return heicTo({ blob, type: 'bitmap' });
 }
 

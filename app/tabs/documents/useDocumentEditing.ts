@@ -1,0 +1,72 @@
+import { MAX_ATTACHMENT_COUNT } from '@waystamp/domain/limits';
+import { useEffect, useRef, useState } from 'react';
+
+import { useCommands } from '../../data/hooks/session';
+import type { PickedFile } from '../../device/documents/types';
+import { attachFiles } from './attachFiles';
+
+interface Options {
+  expenseId: string;
+  attachmentCount: number;
+  saveDraft: () => Promise<void>;
+}
+
+interface DocumentEditing {
+  /** Picked files that are neither attached nor refused yet. */
+  preparingCount: number;
+  /** Why files of the latest pick were refused, or why a removal failed. */
+  errorMessages: string[];
+  /** `replacedId` is a lost attachment, which the first accepted file replaces. */
+  addFiles: (files: PickedFile[], replacedId?: string) => Promise<void>;
+  removeDocument: (attachmentId: string) => Promise<void>;
+}
+
+export function useDocumentEditing({
+  expenseId,
+  attachmentCount,
+  saveDraft,
+}: Options): DocumentEditing {
+  const commands = useCommands();
+  const [preparingCount, setPreparingCount] = useState(0);
+  const [errorMessages, setErrorMessages] = useState<string[]>([]);
+  const freeSlotCount = MAX_ATTACHMENT_COUNT - attachmentCount - preparingCount;
+
+  // The user can type while a file is prepared, and a stale `saveDraft` would undo that.
+  const saveDraftRef = useRef(saveDraft);
+  useEffect(() => {
+    saveDraftRef.current = saveDraft;
+  });
+
+  function addFiles(files: PickedFile[], replacedId?: string): Promise<void> {
+    setErrorMessages([]);
+    setPreparingCount((count) => count + files.length);
+    let isFirstDocument = true;
+    return attachFiles(files, {
+      freeSlotCount: freeSlotCount + (replacedId ? 1 : 0),
+      async saveDocument(document) {
+        // Only now, so that a pick in which every file is refused creates no draft.
+        if (isFirstDocument) {
+          await saveDraftRef.current();
+          if (replacedId) await commands.removeAttachment(expenseId, replacedId);
+          isFirstDocument = false;
+        }
+        await commands.addAttachment(expenseId, document);
+      },
+      onSettled(refusalMessage) {
+        setPreparingCount((count) => count - 1);
+        if (refusalMessage) setErrorMessages((messages) => [...messages, refusalMessage]);
+      },
+    });
+  }
+
+  async function removeDocument(attachmentId: string): Promise<void> {
+    setErrorMessages([]);
+    try {
+      await commands.removeAttachment(expenseId, attachmentId);
+    } catch {
+      setErrorMessages(['The document could not be removed. Try again.']);
+    }
+  }
+
+  return { preparingCount, errorMessages, addFiles, removeDocument };
+}
