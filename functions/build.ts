@@ -38,7 +38,7 @@ export async function buildFunctions({
     `${JSON.stringify(deployedManifest, null, 2)}\n`,
   );
   const bundler = await context({
-    entryPoints: [path.join(__dirname, 'src/index.ts')],
+    entryPoints: [`${manifest.name}/src/index.ts`],
     outfile: path.join(outputDirectory, deployedManifest.main),
     bundle: true,
     platform: 'node',
