@@ -51,6 +51,10 @@ export interface Backend {
     id: string,
     observer: Observer<Collections[Name] | undefined>,
   ): Unsubscribe;
+  fetchRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<Collections[Name] | undefined>;
   fetchRecords<Name extends CollectionName>(
     query: Query<Name>,
     limit: number,

@@ -24,3 +24,8 @@ export class FailureError extends Error {
 export function toFailure(error: unknown): Failure {
   return error instanceof FailureError ? error.failure : { reason: 'unexpected' };
 }
+
+/** Rethrows `error` as a `FailureError`. Adapters and device storage reject with their own errors. */
+export function throwAsFailure(error: unknown): never {
+  throw error instanceof FailureError ? error : new FailureError({ reason: 'unexpected' }, error);
+}

@@ -35,6 +35,23 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
     );
   }
 
+  const transactRecord: Backend['transactRecord'] = (name, id, updater) => {
+    const reference = doc(firestore, name, id);
+    return runTransaction(
+      firestore,
+      async (transaction) => {
+        const snapshot = await transaction.get(reference);
+        const current = snapshot.data() as Collections[typeof name] | undefined;
+        const next = await updater(current);
+        if (next === current) return current;
+        if (next) transaction.set(reference, next);
+        else transaction.delete(reference);
+        return next;
+      },
+      TRANSACTION_OPTIONS,
+    ).catch(throwTranslatedError);
+  };
+
   return {
     async signIn(customToken) {
       await signInWithCustomToken(auth, customToken).catch(throwTranslatedError);
@@ -55,6 +72,9 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
 
     watchRecord: (name, id, observer) => listenToDocument(doc(firestore, name, id), observer),
 
+    // A plain read may be answered by an open listener, which can lag behind the server.
+    fetchRecord: (name, id) => transactRecord(name, id, (current) => current),
+
     async fetchRecords(query, maxCount) {
       const snapshot = await getDocsFromServer(buildQuery(query, maxCount)).catch(
         throwTranslatedError,
@@ -69,22 +89,7 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
       return snapshot.data().count;
     },
 
-    transactRecord(name, id, updater) {
-      const reference = doc(firestore, name, id);
-      return runTransaction(
-        firestore,
-        async (transaction) => {
-          const snapshot = await transaction.get(reference);
-          const current = snapshot.data() as Collections[typeof name] | undefined;
-          const next = await updater(current);
-          if (next === current) return current;
-          if (next) transaction.set(reference, next);
-          else transaction.delete(reference);
-          return next;
-        },
-        TRANSACTION_OPTIONS,
-      ).catch(throwTranslatedError);
-    },
+    transactRecord,
 
     async updateRecords(name, ids, fields) {
       const batch = writeBatch(firestore);

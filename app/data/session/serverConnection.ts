@@ -1,0 +1,179 @@
+import type { AuthController } from '../auth/authController';
+import { FailureError, throwAsFailure, toFailure } from '../failure';
+import type { Services } from '../services';
+import { REQUEST_TIMEOUT_MS, withTimeout } from '../timeout';
+import { computeToday } from './clock';
+import type { BaseContext } from './context';
+
+type Operation<Result> = (services: Services) => Promise<Result>;
+
+/** Maintains `isOnline`, and bounds every wait for the network. */
+export interface ServerConnection {
+  start(): void;
+  /** Rejects as `unreachable` when offline, after a timeout and when the session stops. */
+  request<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Like `request`, but it outlasts a failed probe, which a large file on a slow link can cause. */
+  transfer<Result>(sizeBytes: number, operation: Operation<Result>): Promise<Result>;
+  /** Settles as `operation` does, or rejects as soon as the server is unreachable. */
+  runWhileOnline<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Probes the server, and signs out if it refuses the session. It never rejects. */
+  checkSession(): Promise<void>;
+  /** Like `checkSession`, unless a probe is in progress. */
+  diagnoseFailure(): void;
+}
+
+/** Long enough for a cold start of the function. */
+const PROBE_TIMEOUT_MS = 8000;
+const ONLINE_PROBE_INTERVAL_MS = 30_000;
+const OFFLINE_PROBE_INTERVAL_MS = 1200;
+const SLOW_REQUEST_MS = 2000;
+const NETWORK_RESTART_TIMEOUT_MS = 500;
+const MIN_TRANSFER_BYTES_PER_MS = 16;
+
+export function createServerConnection(
+  { store, scope, device }: BaseContext,
+  auth: AuthController,
+): ServerConnection {
+  const requestAborts = new Set<() => void>();
+  const transferAborts = new Set<() => void>();
+  const probeTimer = scope.createTimer(() => void checkSession());
+  let isNetworkUp = true;
+  let isForeground = true;
+  let activeProbeCount = 0;
+  let probeReplyCount = 0;
+
+  function abortAll(aborts: Set<() => void>): void {
+    for (const abort of aborts) abort();
+  }
+
+  function scheduleProbe(): void {
+    if (!isNetworkUp || !isForeground) return probeTimer.cancel();
+    const { isOnline } = store.getState();
+    probeTimer.restart(isOnline ? ONLINE_PROBE_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS);
+  }
+
+  function setOnline(isOnline: boolean): void {
+    if (scope.isClosed() || store.getState().isOnline === isOnline) return;
+    store.setState({ isOnline });
+    if (!isOnline) abortAll(requestAborts);
+    scheduleProbe();
+  }
+
+  function endSessionIfRefused(error: unknown): void {
+    const { reason } = toFailure(error);
+    const isRefused = reason === 'inactive' || reason === 'session_ended';
+    if (isRefused && !scope.isClosed()) auth.endSession(reason);
+  }
+
+  async function loadServices(): Promise<Services> {
+    const services = await auth.loadServices();
+    if (scope.isClosed()) throw new FailureError({ reason: 'unreachable' });
+    if (!store.getState().services) store.setState({ services });
+    return services;
+  }
+
+  async function probeServer(): Promise<void> {
+    const { backend } = await withTimeout(loadServices());
+    const reply = await withTimeout(backend.callFunction('checkSession', {}), PROBE_TIMEOUT_MS);
+    probeReplyCount += 1;
+    const clockOffsetMs = reply.serverTime - Date.now();
+    store.setState({ clockOffsetMs, today: computeToday(clockOffsetMs) });
+    if (store.getState().isOnline || scope.isClosed()) return;
+    await Promise.allSettled([withTimeout(backend.restartNetwork(), NETWORK_RESTART_TIMEOUT_MS)]);
+  }
+
+  // Probes overlap: behind a captive portal one may hang long after the server is reachable again.
+  async function checkSession(): Promise<void> {
+    scheduleProbe();
+    if (!isNetworkUp) return;
+    const replyCountAtStart = probeReplyCount;
+    activeProbeCount += 1;
+    try {
+      await probeServer();
+      setOnline(isNetworkUp);
+    } catch (error) {
+      endSessionIfRefused(error);
+      if (probeReplyCount === replyCountAtStart) setOnline(false);
+    } finally {
+      activeProbeCount -= 1;
+    }
+  }
+
+  function diagnoseFailure(): void {
+    if (activeProbeCount === 0 && store.getState().isOnline) void checkSession();
+  }
+
+  function runAbortable<Result>(
+    aborts: Set<() => void>,
+    operation: Operation<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const timeoutTimer = scope.createTimer(abort);
+      function cleanUp(): void {
+        aborts.delete(abort);
+        timeoutTimer.cancel();
+      }
+      function abort(): void {
+        cleanUp();
+        reject(new FailureError({ reason: 'unreachable' }));
+      }
+      if (scope.isClosed() || !store.getState().isOnline) return abort();
+      aborts.add(abort);
+      if (timeoutMs !== undefined) timeoutTimer.restart(timeoutMs);
+      void loadServices()
+        .then(operation)
+        .catch(throwAsFailure)
+        .then(resolve, reject)
+        .finally(cleanUp);
+    });
+  }
+
+  async function request<Result>(operation: Operation<Result>): Promise<Result> {
+    const slowRequestTimer = scope.createTimer(diagnoseFailure);
+    slowRequestTimer.restart(SLOW_REQUEST_MS);
+    try {
+      return await runAbortable(requestAborts, operation, REQUEST_TIMEOUT_MS);
+    } catch (error) {
+      endSessionIfRefused(error);
+      const { reason } = toFailure(error);
+      if (['unreachable', 'unauthenticated', 'forbidden'].includes(reason)) diagnoseFailure();
+      throw error;
+    } finally {
+      slowRequestTimer.cancel();
+    }
+  }
+
+  function handleNetworkChange(isConnected: boolean): void {
+    const wasNetworkUp = isNetworkUp;
+    isNetworkUp = isConnected;
+    if (isConnected) return wasNetworkUp ? diagnoseFailure() : void checkSession();
+    setOnline(false);
+    abortAll(transferAborts);
+  }
+
+  function handleForegroundChange(isNowForeground: boolean): void {
+    isForeground = isNowForeground;
+    if (isForeground) void checkSession();
+    else probeTimer.cancel();
+  }
+
+  return {
+    start() {
+      scope.addCleanup(() => [requestAborts, transferAborts].forEach(abortAll));
+      scope.addCleanup(device.connectivity.watchNetwork(handleNetworkChange));
+      scope.addCleanup(device.connectivity.watchForeground(handleForegroundChange));
+      // A phone can load the services without a network. After a failure, each probe tries again.
+      void Promise.allSettled([loadServices()]);
+      diagnoseFailure();
+    },
+    request,
+    transfer(sizeBytes, operation) {
+      const timeoutMs = REQUEST_TIMEOUT_MS + sizeBytes / MIN_TRANSFER_BYTES_PER_MS;
+      return runAbortable(transferAborts, operation, timeoutMs);
+    },
+    runWhileOnline: (operation) => runAbortable(requestAborts, operation),
+    checkSession,
+    diagnoseFailure,
+  };
+}

@@ -1,0 +1,36 @@
+import { ITEM_COLLECTIONS, type Item } from '@waystamp/domain/records';
+import { selectCachedRecords } from '../cache/query';
+import { isBasedOn, type Draft } from '../drafts/draft';
+import type { SessionContext } from '../session/context';
+import { removeStoredFile, syncFiles } from './syncFiles';
+
+/** Resolves to false, and removes no stored file, if another device added one after the discard. */
+async function removeExpenseFiles(context: SessionContext, draft: Draft): Promise<boolean> {
+  const { userId, store, server, queries } = context;
+  await syncFiles(context, draft.id);
+  const query = queries.attachments({ id: draft.id, owner_id: userId });
+  const fetched = await server.request(({ backend }) => backend.fetchRecords(query, Infinity));
+  if (fetched.some(({ created_at }) => created_at > draft.updatedAt)) return false;
+  // An open listener may answer the fetch, and may not have seen this device's last upload yet.
+  const cached = selectCachedRecords(store.getState().records, query);
+  const attachments = new Map([...cached, ...fetched].map((record) => [record.id, record]));
+  for (const attachment of attachments.values()) await removeStoredFile(context, attachment);
+  return true;
+}
+
+/** Deletes a discarded item, files first. A change made on another device cancels the discard. */
+export async function syncDiscard(context: SessionContext, draft: Draft): Promise<void> {
+  const { server, subscriptions, drafts } = context;
+  const collection = ITEM_COLLECTIONS[draft.type];
+  const canDelete = (item: Item | undefined): boolean =>
+    item?.status === 'draft' && isBasedOn(draft, item) && drafts.get(draft.id) === draft;
+
+  let remote = await server.request(({ backend }) => backend.fetchRecord(collection, draft.id));
+  if (canDelete(remote) && (draft.type === 'trip' || (await removeExpenseFiles(context, draft)))) {
+    remote = await server.request(({ backend }) =>
+      backend.transactRecord(collection, draft.id, (item) => (canDelete(item) ? undefined : item)),
+    );
+  }
+  subscriptions.storeRecord(collection, draft.id, remote);
+  if (drafts.get(draft.id) === draft) await drafts.remove(draft.id);
+}

@@ -1,0 +1,99 @@
+import type { Attachment } from '@waystamp/domain/records';
+import type { RecordUpdater } from '../backend';
+import type { Upload } from '../drafts/draft';
+import { FailureError, toFailure } from '../failure';
+import { requireMediaStore } from '../requireMediaStore';
+import type { SessionContext } from '../session/context';
+
+async function transactAttachment(
+  { server, subscriptions }: SessionContext,
+  id: string,
+  updater: RecordUpdater<Attachment>,
+): Promise<Attachment | undefined> {
+  const record = await server.request(({ backend }) =>
+    backend.transactRecord('attachments', id, updater),
+  );
+  subscriptions.storeRecord('attachments', id, record);
+  return record;
+}
+
+function setUploaded(
+  context: SessionContext,
+  id: string,
+  uploaded: boolean,
+): Promise<Attachment | undefined> {
+  return transactAttachment(context, id, (current) =>
+    current && current.uploaded !== uploaded ? { ...current, uploaded } : current,
+  );
+}
+
+/** Writes the record as not uploaded, then the file, then `uploaded`. Each step can be repeated. */
+async function uploadFile(context: SessionContext, upload: Upload): Promise<void> {
+  const { server, fileChanges, fileCache } = context;
+  const { id, expense_id, mime } = upload.attachment;
+  fileChanges.setUploadState(upload, 'uploading');
+  const bytes = await fileChanges.readBytes(id);
+  const record = await transactAttachment(
+    context,
+    id,
+    (current) => current ?? (bytes && upload.attachment),
+  );
+  if (!record?.uploaded) {
+    if (!bytes) return fileChanges.setUploadState(upload, 'lost');
+    await server.transfer(bytes.byteLength, (services) =>
+      requireMediaStore(services).put(expense_id, { id, mime, bytes }),
+    );
+    await setUploaded(context, id, true);
+  }
+  if (bytes) await fileCache.write(id, bytes);
+  await fileChanges.finish(upload);
+}
+
+/** Reverses an upload, so that a record marked `uploaded` always has its file. */
+export async function removeStoredFile(
+  context: SessionContext,
+  { id, object_path }: Attachment,
+): Promise<void> {
+  if (!(await setUploaded(context, id, false))) return;
+  await context.server.request((services) => requireMediaStore(services).remove(object_path));
+  await transactAttachment(context, id, () => undefined);
+  await context.fileCache.remove(id);
+}
+
+/** Sends the file changes of an editable expense. A failed upload does not hold up the others. */
+export async function syncFiles(context: SessionContext, expenseId: string): Promise<void> {
+  const { store, server, fileChanges } = context;
+  for (const removal of fileChanges.list(expenseId).filter(({ kind }) => kind === 'removal')) {
+    await removeStoredFile(context, removal.attachment);
+    await fileChanges.finish(removal);
+  }
+  if (!store.getState().services?.mediaStore) return;
+
+  let failure: FailureError | undefined;
+  for (const upload of fileChanges.listUploads(expenseId)) {
+    const isLost = store.getState().uploadStates.get(upload.attachment.id) === 'lost';
+    if (isLost || !fileChanges.isPending(upload)) continue;
+    try {
+      await uploadFile(context, upload);
+    } catch (error) {
+      fileChanges.setUploadState(upload, 'failed');
+      server.diagnoseFailure();
+      if (toFailure(error).reason === 'unreachable') throw error;
+      failure = new FailureError({ reason: 'upload_failed' }, error);
+    }
+  }
+  if (failure) throw failure;
+}
+
+/** For a locked or deleted expense, keeps only the uploads that did not reach the server. */
+export async function dropObsoleteFileChanges(
+  { server, fileChanges }: SessionContext,
+  expenseId: string,
+): Promise<void> {
+  for (const change of fileChanges.list(expenseId)) {
+    const record = await server.request(({ backend }) =>
+      backend.fetchRecord('attachments', change.attachment.id),
+    );
+    if (change.kind === 'removal' || record?.uploaded) await fileChanges.finish(change);
+  }
+}
