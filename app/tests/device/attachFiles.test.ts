@@ -33,7 +33,6 @@ async function readStoredMetadata(name, bytes) {
 }
 
 beforeEach(() => {
-  jest.useRealTimers();
   jest.clearAllMocks();
   emptyDirectory(Paths.cache);
 });
