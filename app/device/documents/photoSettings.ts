@@ -3,7 +3,7 @@ import type { Size } from './types';
 /** A larger photo is refused before decoding, which could exhaust the device's memory. */
 export const MAX_PHOTO_BYTES = 50 * 1024 * 1024;
 
-export const JPEG_QUALITY = 0.72;
+export const JPEG_QUALITY = 0.8;
 
 /**
  * Up to this size a PNG is a screenshot or drawing, which JPEG would blur and make opaque. A larger

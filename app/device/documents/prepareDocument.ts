@@ -3,6 +3,7 @@ import { MAX_ATTACHMENT_BYTES } from '@waystamp/domain/limits';
 import { detectFileType, HEADER_BYTE_COUNT } from './detectFileType';
 import { encodePhoto } from './encodePhoto';
 import { findPdfProblem } from './findPdfProblem';
+import { isHeicTruncated } from './isHeicTruncated';
 import { MAX_PHOTO_BYTES } from './photoSettings';
 import { RefusalError } from './refusal';
 import type { PhotoType, PickedFile, PreparedDocument } from './types';
@@ -18,6 +19,7 @@ async function preparePdf(file: PickedFile): Promise<PreparedDocument> {
 async function preparePhoto(file: PickedFile, type: PhotoType): Promise<PreparedDocument> {
   if (file.sizeBytes > MAX_PHOTO_BYTES) throw new RefusalError('photo_too_large');
   const bytes = await file.readBytes();
+  if (type === 'heic' && isHeicTruncated(bytes)) throw new RefusalError('damaged');
   try {
     return await encodePhoto(bytes, type);
   } catch (cause) {

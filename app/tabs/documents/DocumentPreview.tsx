@@ -61,11 +61,11 @@ export function DocumentPreview({ expense, fill = false }: Props): ReactElement 
       backgroundColor="surface-muted"
       overflow="hidden"
     >
-      <Column flexGrow={1} minHeight={PREVIEW_HEIGHT}>
+      <Column position="relative" flexGrow={1} minHeight={PREVIEW_HEIGHT}>
         {attachment ? (
           <DocumentFrame key={attachment.id} attachment={attachment}>
             {(viewProps) => (
-              <Column flex={1} backgroundColor="document-backdrop">
+              <Column position="relative" flex={1} backgroundColor="document-backdrop">
                 <Preview {...viewProps} />
                 <OpenButton onPress={() => setViewedId(attachment.id)} />
               </Column>

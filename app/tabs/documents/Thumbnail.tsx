@@ -25,7 +25,7 @@ const styles = StyleSheet.create({ photo: { flex: 1, backgroundColor: 'white' } 
 
 function TileIcon({ icon, caption }: { icon: IconName; caption?: string }): ReactElement {
   return (
-    <Column alignItems="center" gap={2} paddingTop={26}>
+    <Column alignItems="center" gap={2} paddingTop={caption ? 26 : 22}>
       <Icon name={icon} size={28} />
       {caption !== undefined && (
         <Text variant="caption" muted>
@@ -71,7 +71,7 @@ export function Thumbnail({
 }: Props): ReactElement {
   const isPdf = attachment.mime === 'application/pdf';
   return (
-    <Column>
+    <Column position="relative">
       <Pressable
         aria-label={`View document ${number}, ${isPdf ? 'PDF' : 'photo'}`}
         borderRadius="control"

@@ -105,6 +105,7 @@ describe('refusals', () => {
     ['hotel.pdf', 'is larger than 10 MB', () => createPdfOfSize(10 * MEGABYTE + 1)],
     ['statement.pdf', 'needs a password', () => readDocumentFixture('password.pdf')],
     ['broken.heic', 'could not be converted from HEIC to JPEG', createBrokenHeic],
+    ['partial.heic', 'is damaged', () => readDocumentFixture('receipt.heic').subarray(0, -50)],
     ['broken.jpg', 'is damaged', async () => (await createJpeg()).subarray(0, 20)],
   ])('%s is refused because it %s', async (name, cause, createBytes) => {
     expect(await pickAndAttach({ [name]: await createBytes() })).toEqual({

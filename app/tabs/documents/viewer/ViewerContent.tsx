@@ -47,7 +47,7 @@ export function ViewerContent({ attachment }: { attachment: AttachmentView }): R
 
   return (
     <>
-      <Column flex={1} backgroundColor="surface-muted">
+      <Column position="relative" flex={1} backgroundColor="surface-muted">
         <DocumentFrame attachment={attachment}>
           {(viewProps) =>
             isPdf ? (

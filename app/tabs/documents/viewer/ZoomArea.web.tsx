@@ -1,7 +1,14 @@
-import { usePinch } from '@use-gesture/react';
 import { useLayoutEffect, useRef, type PointerEvent, type ReactElement } from 'react';
 
-import { getDoubleTapZoom, MAX_ZOOM, MIN_ZOOM, type Point, type ZoomAreaProps } from './zoom';
+import { usePinch } from './usePinch';
+import {
+  clamp,
+  getDoubleTapZoom,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type Point,
+  type ZoomAreaProps,
+} from './zoom';
 
 interface Props extends ZoomAreaProps {
   /** Reports the vertical position, from 0 at the top to 1 at the bottom. */
@@ -20,6 +27,8 @@ export function ZoomArea(props: Props): ReactElement {
   const contentRef = useRef<HTMLDivElement>(null);
   /** The window coordinates of the gesture that requested the next zoom. */
   const focusRef = useRef<Point>(undefined);
+  /** Ahead of `zoom` when several steps of a pinch arrive before the next render. */
+  const requestedZoomRef = useRef(zoom);
 
   // The size is set here and not in `style`, to measure the content before and after the change.
   useLayoutEffect(() => {
@@ -28,6 +37,7 @@ export function ZoomArea(props: Props): ReactElement {
     if (!scroller || !content) return;
     const focus = focusRef.current ?? getCenter(scroller);
     focusRef.current = undefined;
+    requestedZoomRef.current = zoom;
 
     const before = content.getBoundingClientRect();
     content.style.width = `${contentSize.width * zoom}px`;
@@ -42,7 +52,8 @@ export function ZoomArea(props: Props): ReactElement {
   }, [zoom, contentSize.width, contentSize.height]);
 
   function requestZoom(requestedZoom: number, focus: Point): void {
-    if (requestedZoom === zoom) return;
+    if (requestedZoom === requestedZoomRef.current) return;
+    requestedZoomRef.current = requestedZoom;
     focusRef.current = focus;
     onZoomChange(requestedZoom);
   }
@@ -53,14 +64,9 @@ export function ZoomArea(props: Props): ReactElement {
     }
   }
 
-  usePinch(({ offset: [scale], origin: [x, y] }) => requestZoom(scale, { x, y }), {
-    target: scrollerRef,
-    from: () => [zoom, 0],
-    scaleBounds: { min: MIN_ZOOM, max: MAX_ZOOM },
-    // Touch events, because the browser cancels pointer events once it starts to scroll.
-    pointer: { touch: true },
-    eventOptions: { passive: false },
-  });
+  usePinch(scrollerRef, (scaleChange, focus) =>
+    requestZoom(clamp(requestedZoomRef.current * scaleChange, MIN_ZOOM, MAX_ZOOM), focus),
+  );
 
   return (
     <div
