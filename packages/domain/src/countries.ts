@@ -4,14 +4,17 @@ export interface Country {
   /** ISO 3166-1 alpha-2. */
   code: string;
   name: string;
-  nativeName: string;
+  /** The native name and common aliases, such as `UK`. */
+  otherNames: string[];
 }
 
-export const COUNTRIES: readonly Country[] = Object.entries(countries).map(([code, country]) => ({
-  code,
-  name: country.name,
-  nativeName: country.native,
-}));
+export const COUNTRIES: readonly Country[] = Object.entries(countries)
+  .map(([code, country]) => ({
+    code,
+    name: country.name,
+    otherNames: [country.native, ...(country.alias ?? [])],
+  }))
+  .sort((first, second) => first.name.localeCompare(second.name));
 
 const namesByCode = new Map(COUNTRIES.map(({ code, name }) => [code, name]));
 

@@ -1,5 +1,5 @@
 import { toHundredths } from './money';
-import type { Expense, ExpenseFlags } from './records';
+import type { Category, Expense, ExpenseFlags } from './records';
 
 type Claim = Pick<Expense, 'id' | 'spent_on' | 'category_id' | 'amount' | 'currency'>;
 
@@ -31,4 +31,19 @@ export function computeExpenseFlags(
       dayTotal > limit ? { limit_hundredths: limit, day_total_hundredths: dayTotal } : null,
     possible_duplicate: sameDayExpenses.some((expense) => expense.amount === claim.amount),
   };
+}
+
+/** Computes the flags that `drafts` would get if they were submitted in the given order. */
+export function predictBatchFlags(
+  drafts: readonly Expense[],
+  ownerExpenses: readonly Expense[],
+  categories: readonly Category[],
+): ExpenseFlags[] {
+  const countedExpenses = [...ownerExpenses];
+  return drafts.map((draft) => {
+    const category = categories.find(({ id }) => id === draft.category_id);
+    const flags = computeExpenseFlags(draft, countedExpenses, category?.daily_limit ?? null);
+    countedExpenses.push({ ...draft, status: 'submitted' });
+    return flags;
+  });
 }

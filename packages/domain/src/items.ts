@@ -65,3 +65,8 @@ export function summarizeTrip(trip: Trip): TripSummary {
     trip;
   return { status, purpose, dest_city, start_date, end_date, transport, est_amount, currency };
 }
+
+/** True also after a later cancellation, so it tells whether the trip can have expenses. */
+export function wasApproved(trip: Trip): boolean {
+  return trip.status === 'approved' || trip.timeline.some((entry) => entry.action === 'approve');
+}

@@ -6,6 +6,8 @@ export interface Route {
   assignedApprover: User | null;
   /** The reviewers who are notified of a submission and reminded of it. */
   recipientIds: string[];
+  /** False if neither a named approver nor a scope covers the owner. */
+  isCovered: boolean;
 }
 
 export function canReview(user: Pick<User, 'active' | 'role'>): boolean {
@@ -33,5 +35,6 @@ export function computeRoute(owner: User, candidates: readonly User[]): Route {
     reviewerIds,
     assignedApprover,
     recipientIds: assignedApprover ? [assignedApprover.id] : reviewerIds,
+    isCovered: directReviewers.length > 0,
   };
 }

@@ -15,6 +15,10 @@ function createParagraphSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, describeLengthLimit(maxLength));
 }
 
+export function findSchemaError(schema: z.ZodType, value: unknown): string | undefined {
+  return schema.safeParse(value).error?.issues[0]?.message;
+}
+
 /** A single Firestore path segment. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 
@@ -26,10 +30,13 @@ export const emailSchema = z
 
 export const commentSchema = createParagraphSchema(MAX_LENGTH.comment);
 
-export const phoneSchema = createLineSchema(MAX_LENGTH.phone).regex(
-  /^(\+?[\d ()./-]*\d{2}[\d ()./-]*((x|ext\.?) ?\d+)?)?$/i,
-  'Enter a phone number, like +1 202 555 0142.',
-);
+export const phoneFieldsSchema = z.object({
+  // Numbers are shown, never dialled, so any spelling with enough digits is accepted.
+  phone: createLineSchema(MAX_LENGTH.phone).refine(
+    (phone) => phone === '' || phone.replace(/\D/g, '').length >= 3,
+    'Enter a phone number, like +1 202 555 0142.',
+  ),
+});
 
 const departmentSchema = createLineSchema(MAX_LENGTH.department).min(1, 'Choose a department.');
 
