@@ -19,7 +19,10 @@ function createNativeProject(platform) {
     transform: {
       '\\.(mjs|[jt]sx?)$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          caller: { name: 'metro', bundler: 'metro', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],

@@ -9,7 +9,7 @@ interface Props {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Content under the subtitle, such as badges. */
+  /** Full-width lines under the text, such as badges. Each sets `width="100%"`. */
   children?: ReactNode;
   /** A pressable row belongs to a list and truncates its text; a static row shows it whole. */
   onPress?: () => void;
@@ -53,9 +53,9 @@ export function ListRow({
               {subtitle}
             </Text>
           ) : null}
-          {children}
         </Column>
         {trailing}
+        {children}
       </Row>
     </>
   );

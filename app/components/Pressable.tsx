@@ -5,6 +5,8 @@ import { MIN_TARGET_SIZE } from '../theme/metrics';
 
 const PressableFrame = styled(View, {
   role: 'button',
+  // Without it, react-native-web sets -1 when a closing modal returns the focus here.
+  tabIndex: 0,
   render: <button type="button" />,
   minHeight: MIN_TARGET_SIZE,
   minWidth: MIN_TARGET_SIZE,

@@ -9,20 +9,21 @@ interface Props {
   label: string;
   value?: string;
   icon?: IconName;
+  disabled?: boolean;
   onPress?: () => void;
 }
 
 /** A label with its value. A long value moves to its own lines and is shown whole. */
-export function ValueRow({ label, value, icon, onPress }: Props): ReactElement {
+export function ValueRow({ label, value, icon, disabled = false, onPress }: Props): ReactElement {
   const content = (
     <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="lg" rowGap={2}>
-      <Text muted={!onPress}>{label}</Text>
+      <Text muted={!onPress || disabled}>{label}</Text>
       {value !== undefined && <Text>{value}</Text>}
     </Row>
   );
   if (!onPress) return <Row {...rowLayout}>{content}</Row>;
   return (
-    <Pressable {...rowLayout} {...pressableRowStyle} onPress={onPress}>
+    <Pressable {...rowLayout} {...pressableRowStyle} disabled={disabled} onPress={onPress}>
       {icon && <Icon name={icon} />}
       {content}
       <Icon name="chevron-forward" size={16} color="color-muted" />

@@ -1,0 +1,5 @@
+import type { DecimalSeparator } from '@waystamp/domain/money';
+import { getLocales } from 'expo-localization';
+
+export const deviceDecimalSeparator: DecimalSeparator =
+  getLocales()[0].decimalSeparator === ',' ? ',' : '.';
