@@ -1,0 +1,127 @@
+import type { Expense, ExpenseContent } from '@waystamp/domain/records';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/form/DateField';
+import { FieldRow } from '../../components/form/Field';
+import { FormField } from '../../components/form/FormField';
+import { TextField } from '../../components/form/TextField';
+import { showToast } from '../../components/Toast';
+import { createId } from '../../data/createId';
+import { useAttachments } from '../../data/hooks/attachments';
+import { useCategories } from '../../data/hooks/directory';
+import { useDraftState } from '../../data/hooks/drafts';
+import { useItem, useTrips } from '../../data/hooks/items';
+import { useCurrentUser, useToday } from '../../data/hooks/session';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DocumentsField } from '../documents/DocumentsField';
+import { AmountFields } from '../editor/AmountFields';
+import { EditorLayout } from '../editor/EditorLayout';
+import { useDraftEditor } from '../editor/useDraftEditor';
+import { DraftWarnings } from './DraftWarnings';
+import {
+  toExpenseContent,
+  toExpenseFormValues,
+  validateExpenseForm,
+  type ExpenseDefaults,
+} from './expenseFormValues';
+import { CategoryField, TripField } from './ExpenseSelectFields';
+
+interface Props {
+  id: string;
+  title: string;
+  initialExpense: Expense | undefined;
+  initialContent: ExpenseContent | ExpenseDefaults;
+}
+
+/** Leaves the saved draft for later and starts the next expense. */
+function AddAnotherButton({ id }: { id: string }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { location, hasSaveFailed } = useDraftState('expense', id);
+  if (location === 'none' || hasSaveFailed) return null;
+
+  function startNextExpense(): void {
+    showToast('Draft saved');
+    navigation.replace('NewExpense', { id: createId(), previousId: id });
+  }
+  return <Button label="Add another" icon="add" variant="outlined" onPress={startNextExpense} />;
+}
+
+export function ExpenseForm({ id, title, initialExpense, initialContent }: Props): ReactElement {
+  const today = useToday();
+  const expense = { id, owner_id: useCurrentUser().id };
+  const attachments = useAttachments(expense).items;
+  const categories = useCategories().items;
+  const initialTrip = useItem('trip', initialContent.trip_id).record;
+  const approvedTrips = useTrips({ status: 'approved' }).items;
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  const editor = useDraftEditor({
+    itemType: 'expense',
+    id,
+    initialValues: toExpenseFormValues(initialContent),
+    toContent: toExpenseContent,
+    validate: (values) =>
+      validateExpenseForm(values, {
+        trip: [initialTrip, ...approvedTrips].find((trip) => trip?.id === values.trip_id),
+        category: categories.find((category) => category.id === values.category_id),
+        attachments,
+      }),
+  });
+  const { form } = editor;
+  const { control } = form;
+
+  useEffect(() => {
+    if (form.getFieldState('documents').invalid) void form.trigger('documents');
+  }, [form, attachments]);
+
+  return (
+    <EditorLayout
+      title={title}
+      editor={editor}
+      initialItem={initialExpense}
+      submitBlocker={isPreparing ? 'Preparing documents…' : undefined}
+    >
+      <FormField control={control} name="documents">
+        {({ error, ref }) => (
+          <DocumentsField
+            ref={ref}
+            expense={expense}
+            error={error}
+            onBeforePick={editor.saveDraft}
+            onPreparingChange={setIsPreparing}
+          />
+        )}
+      </FormField>
+      <AmountFields label="Amount" />
+      <FormField control={control} name="merchant">
+        {(field) => (
+          <TextField {...field} label="Merchant" autoCapitalize="words" autoCorrect={false} />
+        )}
+      </FormField>
+      <FieldRow>
+        <FormField control={control} name="category_id">
+          {(field) => <CategoryField {...field} label="Category" />}
+        </FormField>
+        <FormField control={control} name="spent_on">
+          {(field) => <DateField {...field} label="Date" initialDate={today} />}
+        </FormField>
+      </FieldRow>
+      <DraftWarnings id={id} control={control} />
+      <FormField control={control} name="trip_id">
+        {(field) => <TripField {...field} label="Trip" />}
+      </FormField>
+      <FormField control={control} name="description">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Description"
+            labelNote="optional"
+            multiline
+            style={{ minHeight: 64 }}
+          />
+        )}
+      </FormField>
+      {initialExpense?.status !== 'returned' && <AddAnotherButton id={id} />}
+    </EditorLayout>
+  );
+}
