@@ -25,7 +25,7 @@ import { DocumentViewer } from './viewer/DocumentViewer';
 interface Props {
   expense: Pick<Expense, 'id' | 'owner_id'>;
   error?: string;
-  /** Saves the draft. Called before a phone's camera opens, and before a file is attached. */
+  /** Saves the current values as a draft, before a phone's camera opens or a file is attached. */
   onBeforePick: () => Promise<void>;
   /** A submission while `isPreparing` would leave out the files that are still being converted. */
   onPreparingChange?: (isPreparing: boolean) => void;

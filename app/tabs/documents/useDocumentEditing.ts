@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_COUNT } from '@waystamp/domain/limits';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useCommands } from '../../data/hooks/session';
 import type { PickedFile } from '../../device/documents/types';
@@ -31,12 +31,6 @@ export function useDocumentEditing({
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
   const freeSlotCount = MAX_ATTACHMENT_COUNT - attachmentCount - preparingCount;
 
-  // The user can type while a file is prepared, and a stale `saveDraft` would undo that.
-  const saveDraftRef = useRef(saveDraft);
-  useEffect(() => {
-    saveDraftRef.current = saveDraft;
-  });
-
   function addFiles(files: PickedFile[], replacedId?: string): Promise<void> {
     setErrorMessages([]);
     setPreparingCount((count) => count + files.length);
@@ -46,7 +40,7 @@ export function useDocumentEditing({
       async saveDocument(document) {
         // Only now, so that a pick in which every file is refused creates no draft.
         if (isFirstDocument) {
-          await saveDraftRef.current();
+          await saveDraft();
           if (replacedId) await commands.removeAttachment(expenseId, replacedId);
           isFirstDocument = false;
         }

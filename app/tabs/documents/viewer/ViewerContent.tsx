@@ -59,7 +59,7 @@ export function ViewerContent({ attachment }: { attachment: AttachmentView }): R
         </DocumentFrame>
       </Column>
       <Row justifyContent="center" flexWrap="wrap" columnGap="xl" minHeight={60} padding="sm">
-        {pagePosition && (
+        {pagePosition && pagePosition.pageCount > 1 && (
           <Text variant="caption" muted tabular>
             {`Page ${pagePosition.pageIndex + 1} of ${pagePosition.pageCount}`}
           </Text>
