@@ -15,7 +15,8 @@ const mailDev = new MailDev({
   silent: true,
 });
 
-mailDev.on('new', ({ to, subject }: CaughtMail) => {
+mailDev.on('new', (mail) => {
+  const { to, subject } = mail as CaughtMail;
   console.log(`Mail to ${to.map(({ address }) => address).join(', ')}: ${subject}`);
 });
 mailDev.listen(() => {
