@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { getAddresses, type Addresses, type Ports } from '@waystamp/dev/addresses';
+import { getAddresses, LOOPBACK_HOST, type Addresses, type Ports } from '@waystamp/dev/addresses';
 import getPort, { clearLockedPorts } from 'get-port';
 import { UsageError } from '../processes/runScript';
 
@@ -22,9 +22,16 @@ export async function isPortBusy(port: number, host: string): Promise<boolean> {
   return (await getPort({ port, host })) !== port;
 }
 
+export function isStackRunning({ ports }: Addresses): Promise<boolean> {
+  return isPortBusy(ports.hub, LOOPBACK_HOST);
+}
+
 async function findBusyPortName({ ports, host }: Addresses): Promise<keyof Ports | undefined> {
   for (const name of Object.keys(ports) as (keyof Ports)[]) {
-    if (await isPortBusy(ports[name], host)) return name;
+    // Some ports stay on loopback whatever `host` is.
+    for (const listenHost of new Set([host, LOOPBACK_HOST])) {
+      if (await isPortBusy(ports[name], listenHost)) return name;
+    }
   }
   return undefined;
 }

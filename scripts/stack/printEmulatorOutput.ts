@@ -2,9 +2,9 @@ const ROUTINE_LINE_PATTERNS = [
   // The rest of the start-up banner.
   /^\s*([┌├│└]|Emulator Hub|Other reserved ports|Issues\? Report|$)/,
   /will drop support for Java/,
-  // Printed for every call.
-  /Beginning execution of|Finished "|Callable request verification passed/,
-  /Loaded environment variables/,
+  // The CLI's informational lines, and the one that the SDK logs for every call.
+  /^i /,
+  /Callable request verification passed/,
 ];
 
 /** Prints reloads, warnings and function logs. */

@@ -18,6 +18,11 @@ interface StackOptions {
   onMailOutput?: (line: string) => void;
 }
 
+/** Returns where the emulators export their data on exit. */
+export function getExportDirectory(dataDirectory: string): string {
+  return path.join(dataDirectory, 'emulators');
+}
+
 function getFilesDirectory({ portOffset }: Addresses): string {
   return path.join(getStackDirectory(portOffset), 'files');
 }
@@ -55,7 +60,7 @@ export async function startStack(addresses: Addresses, options: StackOptions = {
     startEmulators({
       addresses,
       stackDirectory,
-      exportDirectory: dataDirectory && path.join(dataDirectory, 'emulators'),
+      exportDirectory: dataDirectory && getExportDirectory(dataDirectory),
       watch,
       onOutput: options.onEmulatorOutput,
     }),
