@@ -37,7 +37,7 @@ function normalizeCharacters(text: string): string {
     .replace(/[\u061c\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/(\d)[.,][-–]+/, '$1');
+    .replace(/(\d)[.,][-–]+(?=\D*$)/, '$1');
 }
 
 function tokenizeAmount(text: string): { numberText: string; marks: string[] } | undefined {
