@@ -6,8 +6,6 @@ import type { FailureError } from './failure';
 export type Unsubscribe = () => void;
 
 export interface Query<Name extends CollectionName = CollectionName> {
-  /** Equal for two queries exactly when they have the same shape and values. */
-  key: string;
   collection: Name;
   filters: { field: string; operator: FilterOperator; value: FilterValue }[];
   sortKeys: { field: string; direction: 'asc' | 'desc' }[];

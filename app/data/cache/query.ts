@@ -9,6 +9,8 @@ type Shapes = typeof clientQueries;
 export const PAGE_SIZE = 20;
 
 export interface CacheQuery<Name extends CachedCollection = CachedCollection> extends Query<Name> {
+  /** Equal for two queries exactly when their shape, values and first page size are equal. */
+  key: string;
   /** The size of the first page; `Infinity` for a query that is not paged. */
   initialLimit: number;
   /** The key of a query whose result includes this one's. */
@@ -20,7 +22,7 @@ export interface CacheQuery<Name extends CachedCollection = CachedCollection> ex
 export function buildQuery<Name extends keyof Shapes>(
   name: Name,
   values: QueryValues<Shapes[Name]>,
-  options: Partial<Pick<CacheQuery, 'initialLimit' | 'supersetKey'>> = {},
+  { initialLimit = PAGE_SIZE, supersetKey }: { initialLimit?: number; supersetKey?: string } = {},
 ): CacheQuery<Shapes[Name]['collection']> {
   const { where, orderBy = {} }: QueryShape = clientQueries[name];
   const collection = clientQueries[name].collection;
@@ -30,12 +32,12 @@ export function buildQuery<Name extends keyof Shapes>(
     value: values[field as keyof typeof values] as FilterValue,
   }));
   return {
-    key: `${collection}/${name}?${filters.map(({ value }) => String(value)).join('&')}`,
+    key: `${collection}/${name}/${initialLimit}?${filters.map(({ value }) => String(value)).join('&')}`,
     collection,
     filters,
     sortKeys: Object.entries(orderBy).map(([field, direction]) => ({ field, direction })),
-    initialLimit: PAGE_SIZE,
-    ...options,
+    initialLimit,
+    supersetKey,
   };
 }
 

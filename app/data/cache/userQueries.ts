@@ -22,6 +22,7 @@ export interface UserQueries {
   attachments(expense: ExpenseReference): CacheQuery<'attachments'>;
   categories: CacheQuery<'categories'>;
   users: CacheQuery<'users'>;
+  firstUsers: CacheQuery<'users'>;
   notifications: CacheQuery<'notifications'>;
   unreadNotifications: CacheQuery<'notifications'>;
   /** Listened to for the whole session, and the last to be dropped from the stored cache. */
@@ -30,6 +31,7 @@ export interface UserQueries {
 
 const UNPAGED = { initialLimit: Infinity };
 const LATEST_ONLY = { initialLimit: 1 };
+const FIRST_USER_COUNT = 5;
 /** Large enough that a trip's expenses normally arrive in one page. */
 const TRIP_EXPENSES_PAGE_SIZE = 100;
 
@@ -88,6 +90,7 @@ export function createUserQueries(user: User): UserQueries {
       buildQuery('attachments', { owner_id, expense_id: id }, UNPAGED),
     categories,
     users: buildQuery('users', { org_id: user.org_id }, UNPAGED),
+    firstUsers: buildQuery('users', { org_id: user.org_id }, { initialLimit: FIRST_USER_COUNT }),
     notifications,
     unreadNotifications: buildQuery(
       'unreadNotifications',

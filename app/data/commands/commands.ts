@@ -17,6 +17,8 @@ export interface Commands
     AccountCommands {
   /** Checks the session, resubscribes, recounts and retries pending work. It never rejects. */
   refresh(): Promise<void>;
+  /** Keeps drafts and unsent files for this user. It works offline and never rejects. */
+  signOut(): Promise<void>;
 }
 
 export function createCommands(
@@ -31,6 +33,7 @@ export function createCommands(
     ...createWorkflowCommands(context, worker),
     ...createNotificationCommands(context, countTracker),
     ...createAccountCommands(context),
+    signOut: () => context.auth.signOut(),
     async refresh() {
       await context.server.checkSession();
       context.subscriptions.restartAll();

@@ -36,10 +36,13 @@ export function createDraftCommands(
   }
 
   async function copyToNewDraft({ type, id, content }: Draft): Promise<string> {
+    const isLocked = getCachedItem(store.getState().records, type, id) !== undefined;
     const newId = device.createId();
     try {
       await drafts.save(drafts.build(type, newId, content));
       for (const { attachment } of fileChanges.listUploads(id)) {
+        // After a lost reply, an upload can be pending although the locked item has the file.
+        if (store.getState().records.attachments.get(attachment.id)?.uploaded && isLocked) continue;
         const bytes = await fileChanges.readBytes(attachment.id);
         if (bytes) await addAttachment(newId, { mime: attachment.mime, bytes });
       }
@@ -60,11 +63,12 @@ export function createDraftCommands(
     }
     const draft = drafts.build(type, id, content);
     const baseRevision = Math.max(draft.baseRevision, remote?.revision ?? 0);
-    // A file newer than the discard cancels it. Clock skew must not do so for a file seen here.
-    const knownFiles = selectCachedRecords(records, queries.attachments({ id, owner_id: userId }));
-    const updatedAt = Math.max(draft.updatedAt, ...knownFiles.map((file) => file.created_at));
+    const discardedFileIds = [
+      ...selectCachedRecords(records, queries.attachments({ id, owner_id: userId })),
+      ...fileChanges.list(id).map(({ attachment }) => attachment),
+    ].map((attachment) => attachment.id);
     await Promise.all([
-      drafts.save({ ...draft, baseRevision, updatedAt, isDiscarded: true }),
+      drafts.save({ ...draft, baseRevision, isDiscarded: true, discardedFileIds }),
       ...fileChanges.listUploads(id).map(({ attachment }) => fileChanges.addRemoval(attachment)),
     ]);
     const wasNeverSent = baseRevision === 0 && draft.sentContents.length === 0;

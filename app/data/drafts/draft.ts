@@ -24,6 +24,8 @@ export interface Draft {
   /** Contents sent since `baseRevision`. They identify an own write whose reply was lost. */
   sentContents: Content[];
   isDiscarded: boolean;
+  /** The attachments that the device knew of at the discard. No other one may be deleted. */
+  discardedFileIds: string[];
   createdAt: Instant;
   updatedAt: Instant;
 }

@@ -83,6 +83,7 @@ export function createDraftStore(context: BaseContext, writeDurably: DurableWrit
         baseRevision: getBaseRevision(type, id),
         sentContents: previous?.sentContents ?? [],
         isDiscarded: false,
+        discardedFileIds: [],
         createdAt: previous?.createdAt ?? now,
         updatedAt: now,
       };

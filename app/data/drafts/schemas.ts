@@ -37,6 +37,7 @@ export const draftSchema = z.object({
   baseRevision: z.number(),
   sentContents: z.array(contentSchema),
   isDiscarded: z.boolean(),
+  discardedFileIds: z.array(z.string()),
   createdAt: z.number(),
   updatedAt: z.number(),
 });

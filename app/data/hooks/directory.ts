@@ -17,3 +17,10 @@ export function useUsers(): ListState<User> {
   const view = useMemo(() => createDirectoryView(session, session.queries.users), [session]);
   return useView(view);
 }
+
+/** One small page of users, which tells an administrator whether the organization is new. */
+export function useFirstUsers(): ListState<User> {
+  const session = useSession();
+  const view = useMemo(() => createDirectoryView(session, session.queries.firstUsers), [session]);
+  return useView(view);
+}

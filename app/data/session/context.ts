@@ -1,5 +1,6 @@
 import type { Connectivity } from '../../device/connectivityTypes';
 import type { FileStorage } from '../../device/documents/types';
+import type { AuthController } from '../auth/authController';
 import type { FileCache } from '../cache/fileCache';
 import type { Subscriptions } from '../cache/subscriptions';
 import type { UserQueries } from '../cache/userQueries';
@@ -20,6 +21,7 @@ export interface Device {
 
 export interface BaseContext {
   userId: string;
+  auth: AuthController;
   store: SessionStore;
   scope: Scope;
   device: Device;

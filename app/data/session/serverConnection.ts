@@ -1,4 +1,3 @@
-import type { AuthController } from '../auth/authController';
 import { FailureError, throwAsFailure, toFailure } from '../failure';
 import type { Services } from '../services';
 import { REQUEST_TIMEOUT_MS, withTimeout } from '../timeout';
@@ -30,10 +29,12 @@ const SLOW_REQUEST_MS = 2000;
 const NETWORK_RESTART_TIMEOUT_MS = 500;
 const MIN_TRANSFER_BYTES_PER_MS = 16;
 
-export function createServerConnection(
-  { store, scope, device }: BaseContext,
-  auth: AuthController,
-): ServerConnection {
+export function createServerConnection({
+  auth,
+  store,
+  scope,
+  device,
+}: BaseContext): ServerConnection {
   const requestAborts = new Set<() => void>();
   const transferAborts = new Set<() => void>();
   const probeTimer = scope.createTimer(() => void checkSession());

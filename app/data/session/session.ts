@@ -32,7 +32,7 @@ function trackToday({ store, scope }: BaseContext): void {
   timer.restart(DATE_CHECK_INTERVAL_MS);
 }
 
-function trackCurrentUser({ userId, store, server }: SessionContext, auth: AuthController): void {
+function trackCurrentUser({ userId, auth, store, server }: SessionContext): void {
   store.subscribe((state, previous) => {
     const user = state.records.users.get(userId);
     const hasChanged = user && user !== previous.records.users.get(userId);
@@ -43,7 +43,7 @@ function trackCurrentUser({ userId, store, server }: SessionContext, auth: AuthC
   });
 }
 
-function closeOnSignOut({ userId, scope, fileCache }: SessionContext, auth: AuthController): void {
+function closeOnSignOut({ userId, auth, scope, fileCache }: SessionContext): void {
   function handleAuthState(state: AuthState): void {
     if (state.status === 'signedIn' && state.user.id === userId) return;
     scope.close();
@@ -61,6 +61,7 @@ export async function openSession(
 ): Promise<Session> {
   const base: BaseContext = {
     userId: user.id,
+    auth,
     store: createSessionStore(user),
     scope: createScope(),
     device,
@@ -75,14 +76,14 @@ export async function openSession(
   const fileChanges = createFileChangeStore(base, writeDurably);
   await Promise.all([cacheStorage.load(), drafts.load(), fileChanges.load()]);
 
-  const server = createServerConnection(base, auth);
+  const server = createServerConnection(base);
   const subscriptions = createSubscriptions(base, server);
   const context = { ...base, server, subscriptions, fileCache, drafts, fileChanges };
-  closeOnSignOut(context, auth);
+  closeOnSignOut(context);
   for (const query of base.queries.warm) subscriptions.retain(query);
   const countTracker = startCountTracker(base, server);
   const worker = startSyncWorker(context);
-  trackCurrentUser(context, auth);
+  trackCurrentUser(context);
   trackToday(base);
   base.scope.addCleanup(
     device.connectivity.watchForeground((isForeground) => {

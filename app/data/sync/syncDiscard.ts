@@ -4,13 +4,13 @@ import { isBasedOn, type Draft } from '../drafts/draft';
 import type { SessionContext } from '../session/context';
 import { removeStoredFile, syncFiles } from './syncFiles';
 
-/** Resolves to false, and removes no stored file, if another device added one after the discard. */
+/** Resolves to false, and removes no stored file, if there is one that the user has not seen. */
 async function removeExpenseFiles(context: SessionContext, draft: Draft): Promise<boolean> {
   const { userId, store, server, queries } = context;
   await syncFiles(context, draft.id);
   const query = queries.attachments({ id: draft.id, owner_id: userId });
   const fetched = await server.request(({ backend }) => backend.fetchRecords(query, Infinity));
-  if (fetched.some(({ created_at }) => created_at > draft.updatedAt)) return false;
+  if (fetched.some(({ id }) => !draft.discardedFileIds.includes(id))) return false;
   // An open listener may answer the fetch, and may not have seen this device's last upload yet.
   const cached = selectCachedRecords(store.getState().records, query);
   const attachments = new Map([...cached, ...fetched].map((record) => [record.id, record]));

@@ -85,15 +85,19 @@ export async function syncFiles(context: SessionContext, expenseId: string): Pro
   if (failure) throw failure;
 }
 
-/** For a locked or deleted expense, keeps only the uploads that did not reach the server. */
+/** For a locked or deleted expense, keeps only the uploads that are not part of it. */
 export async function dropObsoleteFileChanges(
   { server, fileChanges }: SessionContext,
   expenseId: string,
+  isDeleted: boolean,
 ): Promise<void> {
   for (const change of fileChanges.list(expenseId)) {
-    const record = await server.request(({ backend }) =>
-      backend.fetchRecord('attachments', change.attachment.id),
-    );
-    if (change.kind === 'removal' || record?.uploaded) await fileChanges.finish(change);
+    if (change.kind === 'upload') {
+      const record = await server.request(({ backend }) =>
+        backend.fetchRecord('attachments', change.attachment.id),
+      );
+      if (isDeleted || !record?.uploaded) continue;
+    }
+    await fileChanges.finish(change);
   }
 }

@@ -71,7 +71,7 @@ async function handleUnwritableItem(
   const { drafts, fileChanges } = context;
   const isAwaitingCreation = (): boolean => !remote && drafts.get(id)?.baseRevision === 0;
   if (isAwaitingCreation()) return;
-  await dropObsoleteFileChanges(context, id);
+  await dropObsoleteFileChanges(context, id, remote === undefined);
 
   const [upload] = fileChanges.listUploads(id);
   if (!upload && remote) await confirmDraft(context, remote);
