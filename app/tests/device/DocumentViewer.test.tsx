@@ -16,7 +16,7 @@ import {
   setAttachments,
   useDataStore,
 } from './support/dataHooks';
-import { listFiles } from './support/pickerCache';
+import { listFiles } from './support/deviceFiles';
 
 jest.mock('react-native-pdf-renderer', () => {
   const { View } = jest.requireActual('react-native');

@@ -17,7 +17,7 @@ import {
   setAttachments,
   useDataStore,
 } from './support/dataHooks';
-import { selectFiles, writePickerCopy } from './support/pickerCache';
+import { selectFiles, writePickerCopy } from './support/deviceFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker');

@@ -7,7 +7,7 @@ import { createPdf, createPdfOfSize } from '../../../test/fixtures/pdfs';
 import { createJpeg, createJpegWithLocation, createPng } from '../../../test/fixtures/photos';
 import { pickers } from '../../device/documents/pickers';
 import { attachFiles } from '../../tabs/documents/attachFiles';
-import { emptyDirectory, listFiles, selectFiles } from './support/pickerCache';
+import { emptyDirectory, listFiles, selectFiles } from './support/deviceFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./support/imageManipulator'));

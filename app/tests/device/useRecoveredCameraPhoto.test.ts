@@ -11,7 +11,7 @@ import { createJpeg } from '../../../test/fixtures/photos';
 import { pickers } from '../../device/documents/pickers';
 import { useRecoveredCameraPhoto } from '../../tabs/documents/useRecoveredCameraPhoto';
 import { commands, EXPENSE, resetDataHooks } from './support/dataHooks';
-import { emptyDirectory, writePickerCopy } from './support/pickerCache';
+import { emptyDirectory, writePickerCopy } from './support/deviceFiles';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => jest.requireActual('./support/imageManipulator'));

@@ -29,3 +29,11 @@ export function listFiles(directory) {
 export function emptyDirectory(directory) {
   for (const entry of directory.list()) entry.delete();
 }
+
+/** As an iOS update does. */
+export function moveDocumentDirectory() {
+  const movedDirectory = new Directory('file:///mock/updated-container');
+  movedDirectory.create({ intermediates: true });
+  for (const entry of Paths.document.list()) entry.moveSync(movedDirectory);
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+}
