@@ -19,6 +19,7 @@ test('the deployment has every callable and the daily job, and nothing else', ()
 // The emulator gives every secret to every function, so only the declarations show a missing one.
 test('each function declares exactly the secrets that it uses', () => {
   const declarations = Object.entries(deployedFunctions).flatMap(([name, { __endpoint }]) =>
+    // Without secrets the property is a sentinel object, which yields an empty array.
     Array.from(__endpoint.secretEnvironmentVariables, ({ key }) => `${name} ${key}`),
   );
   expect(declarations.sort()).toEqual([

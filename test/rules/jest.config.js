@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'rules',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/rules'],
+};
