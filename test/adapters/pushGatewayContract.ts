@@ -164,8 +164,9 @@ export function testPushGatewayContract(
     it("leaves the device's next user none of the first user's pushes", async () => {
       await gateway.register(user.id);
       await gateway.unregister();
-      await signInDevice(connection, organization.approver2);
-      await gateway.register(organization.approver2.id);
+      const nextUser = await createUser(organization.admin);
+      await signInDevice(connection, nextUser);
+      await gateway.register(nextUser.id);
       await createTrip(user, { status: 'approved' });
       await deliverAnnouncement('New');
       expect(receivedTitles).toEqual(['New']);
