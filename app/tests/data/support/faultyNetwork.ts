@@ -7,13 +7,18 @@ export type NetworkMode = 'up' | 'disconnected' | 'refused' | 'hanging';
 /** `lostReply`: the server applies the request. `failure`: it never receives it. */
 type Fault = 'lostReply' | 'failure';
 
+function incrementCount(counts: Record<string, number>, operation: string): void {
+  counts[operation] = (counts[operation] ?? 0) + 1;
+}
+
 /** Injects faults between a device and its services. */
 export class FaultyNetwork {
   mode: NetworkMode = 'up';
   pendingRequestCount = 0;
-  readonly injectedFaultCounts = { lostReply: 0, failure: 0 };
   /** How many requests of each operation reached the server. */
   readonly requestCounts: Record<string, number> = {};
+  readonly lostReplyCounts: Record<string, number> = {};
+  readonly failureCounts: Record<string, number> = {};
   private readonly faults = new Map<string, Fault>();
 
   /** `operation` is a callable's name, a Backend or MediaStore method, or `transact:<collection>`. */
@@ -30,12 +35,15 @@ export class FaultyNetwork {
     if (this.mode !== 'up') throw new FailureError({ reason: 'unreachable' });
     const fault = this.faults.get(operation);
     this.faults.delete(operation);
-    if (fault) this.injectedFaultCounts[fault] += 1;
-    if (fault === 'failure') throw new Error(`Injected failure of ${operation}`);
+    if (fault === 'failure') {
+      incrementCount(this.failureCounts, operation);
+      throw new Error(`Injected failure of ${operation}`);
+    }
 
-    this.requestCounts[operation] = (this.requestCounts[operation] ?? 0) + 1;
+    incrementCount(this.requestCounts, operation);
     this.pendingRequestCount += 1;
     const reply = await request().finally(() => (this.pendingRequestCount -= 1));
+    if (fault) incrementCount(this.lostReplyCounts, operation);
     if (fault || this.mode !== 'up') throw new FailureError({ reason: 'unreachable' });
     return reply;
   }
