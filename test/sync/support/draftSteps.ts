@@ -13,7 +13,7 @@ import type { Step, StepContext } from './step';
 import type { Client, World } from './world';
 
 /** Few items make the two devices work on the same one often. */
-const MAX_EDITABLE_ITEMS = 4;
+const MAX_EDITABLE_ITEMS = 3;
 const MAX_FILES_PER_DEVICE = 3;
 
 export function listEditableItems({ device: { session, state } }: Client): Item[] {
