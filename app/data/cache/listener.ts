@@ -119,8 +119,9 @@ export function createListener(
     if (!isOnline || !services || scope.isClosed()) {
       return setListenerState({ status: 'pending', limit });
     }
-    // The previous boundary stands until the next result, so that no gap becomes visible.
-    setListenerState({ status: 'pending', limit, boundary: listeners.get(query.key)?.boundary });
+    // A failure and the boundary stand until the next result, so that screens do not flicker.
+    const { status = 'pending', boundary } = listeners.get(query.key) ?? {};
+    setListenerState({ status: status === 'live' ? 'pending' : status, limit, boundary });
     timeoutTimer.restart(REQUEST_TIMEOUT_MS);
     unsubscribe = subscribe(services.backend, query, limit, {
       onValue: handleResult,
