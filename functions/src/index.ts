@@ -68,7 +68,10 @@ export const runDailyJobs = onSchedule(
   { ...LONG_TIMEOUT, schedule: 'every day 08:00', timeZone: 'Etc/UTC' },
   async () => {
     // An interrupted re-routing finishes first, so that reminders reach the current reviewers.
-    await runAllJobs(getDependencies());
-    await sendReminders(getDependencies());
+    try {
+      await runAllJobs(getDependencies());
+    } finally {
+      await sendReminders(getDependencies());
+    }
   },
 );

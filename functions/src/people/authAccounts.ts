@@ -1,9 +1,18 @@
 import type { User } from '@waystamp/domain/records';
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 
-/** Auth creates its account at the first sign-in, so a user may have none. */
-function ignoreMissingAccount(error: unknown): void {
-  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+function ignoreErrorCode(code: string): (error: unknown) => void {
+  return (error) => {
+    if (!(error instanceof FirebaseAuthError && error.code === code)) throw error;
+  };
+}
+
+/** A user has no Auth account until their first sign-in. */
+const ignoreMissingAccount = ignoreErrorCode('auth/user-not-found');
+
+/** The server creates the account, because a deployment turns off account creation by clients. */
+export async function ensureAuthAccount(auth: Auth, userId: string): Promise<void> {
+  await auth.createUser({ uid: userId }).catch(ignoreErrorCode('auth/uid-already-exists'));
 }
 
 export async function updateAuthAccount(auth: Auth, user: User): Promise<void> {

@@ -78,6 +78,16 @@ async function assertAdminRemains(
   if (admins.every(({ id }) => id === next.id)) throw new FailureError({ reason: 'last_admin' });
 }
 
+async function readApproverName(
+  scope: TransactionScope,
+  { previous, next }: UserChange,
+): Promise<string | null> {
+  if (next.approver_id === null) return null;
+  // Only a new approver is validated: an unfinished hand-over must not block a deactivation.
+  if (next.approver_id === previous?.approver_id) return previous.approver_name;
+  return (await readApprover(scope, next, next.approver_id)).full_name;
+}
+
 function endsSessions({ previous, next }: UserChange): boolean {
   if (!previous) return false;
   return previous.role !== next.role || (previous.active && !next.active);
@@ -90,7 +100,7 @@ function needsPropagation(previous: User | undefined, user: User): boolean {
 
 /**
  * The only writer of the fields that administrators manage: it enforces their invariants and
- * returns the stored user. After the commit, the caller must call `runJobsFor` with the user's id.
+ * returns the stored user. Copies and routes follow when `runJobsFor` runs after the commit.
  */
 export async function saveUser(scope: TransactionScope, change: UserChange): Promise<User> {
   const { firestore, transaction } = scope;
@@ -99,8 +109,7 @@ export async function saveUser(scope: TransactionScope, change: UserChange): Pro
   const voidedChallenges = await checkEmailChange(scope, change);
   await assertAdminRemains(scope, change);
   if (successorId !== null) await readApprover(scope, next, successorId);
-  const approver =
-    next.approver_id === null ? null : await readApprover(scope, next, next.approver_id);
+  const approverName = await readApproverName(scope, change);
   const { fields, changedDepartments } = await resolveDepartments(
     scope,
     next.role === 'employee' ? { ...next, approval_scope: [] } : next,
@@ -110,7 +119,7 @@ export async function saveUser(scope: TransactionScope, change: UserChange): Pro
   const user: User = {
     ...next,
     ...fields,
-    approver_name: approver?.full_name ?? null,
+    approver_name: approverName,
     session_version: next.session_version + (endsSessions(change) ? 1 : 0),
   };
   transaction.set(getReference(firestore, 'users', user.id), user);

@@ -53,6 +53,7 @@ function restrictRoute(route: Route, item: Item): Route {
   if (item.status === 'submitted') return route;
   const isStillAssigned = route.assignedApprover?.id === item.assigned_approver_id;
   return {
+    ...route,
     reviewerIds: item.reviewer_ids.filter((id) => route.reviewerIds.includes(id)),
     assignedApprover: isStillAssigned ? route.assignedApprover : null,
     recipientIds: [],

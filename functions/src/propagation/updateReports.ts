@@ -21,6 +21,7 @@ export async function updateReports(
         readByIds(transaction, users, [approverId, successorId]),
         readByIds(transaction, users, reportIds),
       ]);
+      // In the order requested: the approver, then the successor.
       const reviewers = [...candidates.values()].filter(canReview);
       for (const report of reports.values()) {
         if (report.approver_id !== approverId) continue;

@@ -5,6 +5,7 @@ import { getReference, runTransaction, type TransactionScope } from '../database
 import { defineCallable } from '../defineCallable';
 import type { Dependencies } from '../dependencies';
 import { FailureError } from '../FailureError';
+import { ensureAuthAccount } from '../people/authAccounts';
 import { addWrongGuess, isGuessBudgetExhausted } from './accountCounters';
 import { closeChallenge, readActiveAccount, writeChallenge } from './challenges';
 import { createDeviceToken, isCodeCorrect } from './credentials';
@@ -59,6 +60,7 @@ export const verifySignInCode = defineCallable(
     if (!('user' in result)) throw new FailureError({ reason: 'wrong_code', ...result });
 
     const { user } = result;
+    await ensureAuthAccount(auth, user.id);
     return {
       customToken: await auth.createCustomToken(user.id, createSessionClaims(user, getNow())),
       deviceToken: createDeviceToken(getHashKey(), user.id),

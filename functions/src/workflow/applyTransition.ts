@@ -58,7 +58,7 @@ export async function applyTransition(
   };
 
   // This comes first, because it reads and a transaction cannot read after a write.
-  if (nextItem.item_type === 'trip' && item.status === 'approved') {
+  if (nextItem.item_type === 'trip' && nextItem.status === 'cancelled') {
     await updateTripSummaries(scope, nextItem);
   }
   if (item.item_type === 'expense' && parentTrip) {

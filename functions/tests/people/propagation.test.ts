@@ -70,6 +70,11 @@ describe('when an approver leaves', () => {
     });
   });
 
+  test('a report can be deactivated before the hand-over has finished', async () => {
+    await writeRecords('users', [{ ...approver, active: false }]);
+    expect(await getOutcome(deactivateUser(admin, employee))).toBe('ok');
+  });
+
   test('a decided item loses the leaver and does not gain the successor', async () => {
     const trip = await addTrip(team, 'approved');
     await deactivateUser(admin, approver, (await addApprover(admin)).id);

@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { DAY_MS, MINUTE_MS } from '../../src/durations';
 import { findPathsContaining, readRecord, readUser } from '../support/database';
 import {
+  auth,
   callAs,
   callWithAuth,
   clock,
@@ -98,6 +99,11 @@ describe('the right code', () => {
       session_version: 1,
       session_ends_at: START_TIME + 30 * DAY_MS,
     });
+  });
+
+  test('creates an Auth account without an address', async () => {
+    await signIn(user.email);
+    expect(await auth.getUser(user.id)).toMatchObject({ disabled: false, email: undefined });
   });
 
   test('records the first sign-in only', async () => {
