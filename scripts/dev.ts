@@ -7,8 +7,9 @@ import { TEST_LOGINS } from '@waystamp/dev/seed/testLogins';
 import { startDevServer, warmWebBundle } from './expo/startDevServer';
 import { getDevDataDirectory } from './paths';
 import { runCommand } from './processes/commands';
-import { addCleanup, runScript, waitForSignal } from './processes/runScript';
-import { checkPortsAreFree, readPortOffset } from './stack/ports';
+import { runScript, waitForSignal } from './processes/runScript';
+import { readPortOffset } from './stack/ports';
+import { checkPrerequisites } from './stack/prerequisites';
 import { printEmulatorOutput } from './stack/printEmulatorOutput';
 import { readHost } from './stack/readHost';
 import { getExportDirectory, getStackEnvironment, startStack } from './stack/startStack';
@@ -19,7 +20,7 @@ async function startSeededStack(addresses: Addresses): Promise<void> {
   const seedMarkerPath = path.join(dataDirectory, 'seed-complete');
   const isSeeded = existsSync(seedMarkerPath) && existsSync(getExportDirectory(dataDirectory));
   // Checked before the deletion: a session that is still running has not exported its data yet.
-  await checkPortsAreFree(addresses);
+  await checkPrerequisites(addresses);
   if (!isSeeded) await rm(dataDirectory, { recursive: true, force: true });
 
   console.log('Starting the emulators, the mail catcher and the file server');
@@ -68,7 +69,6 @@ runScript(async () => {
   await warmCallables(addresses);
   // Started last, so that the backend is ready whenever the app answers.
   await startDevServer(addresses);
-  addCleanup(() => console.log('Saving the data and stopping'));
   printSummary(addresses);
   await warmWebBundle(addresses);
   return waitForSignal();

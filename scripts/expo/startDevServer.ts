@@ -4,7 +4,12 @@ import { startService } from '../processes/commands';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import { copyPublicFiles } from './publicFiles';
 
-const ROUTINE_LINE_PATTERN = /[░▓]|Logs for your project|^\s*$/;
+const ROUTINE_LINE_PATTERNS = [
+  /[░▓]|Logs for your project|^\s*$/,
+  // React and React Native Web log these at every page load.
+  /Download the React DevTools|Running application "main"|"rootTag"/,
+  /^(Development-level warnings|Performance optimizations)/,
+];
 
 /** Serves the development entry with Metro, to browsers and to development builds. */
 export async function startDevServer({ host, ports, appUrl }: Addresses): Promise<void> {
@@ -28,7 +33,7 @@ export async function startDevServer({ host, ports, appUrl }: Addresses): Promis
     },
     readyPattern: /Waiting on http/,
     onOutput(line) {
-      if (!ROUTINE_LINE_PATTERN.test(line)) console.log(line);
+      if (!ROUTINE_LINE_PATTERNS.some((pattern) => pattern.test(line))) console.log(line);
     },
   });
 }

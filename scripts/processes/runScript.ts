@@ -38,7 +38,10 @@ export function waitForSignal(): Promise<never> {
 /** Runs `main`, then the cleanups, and exits with the code that `main` returns. */
 export function runScript(main: () => Promise<number>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-    process.on(signal, () => void exitScript(128 + constants.signals[signal]));
+    process.on(signal, () => {
+      if (!isExiting) console.log('Stopping');
+      void exitScript(128 + constants.signals[signal]);
+    });
   }
   process.on('uncaughtException', failScript);
   main().then(exitScript, failScript);

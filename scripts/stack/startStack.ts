@@ -5,8 +5,7 @@ import { createFileServer } from '@waystamp/dev/fileServer/createFileServer';
 import { getStackDirectory } from '../paths';
 import { startService } from '../processes/commands';
 import { startEmulators } from './emulators';
-import { checkPortsAreFree } from './ports';
-import { checkEmulatorPrerequisites } from './prerequisites';
+import { checkPrerequisites } from './prerequisites';
 import { startHttpServer } from './startHttpServer';
 
 interface StackOptions {
@@ -43,8 +42,7 @@ export function getStackEnvironment(addresses: Addresses): Record<string, string
 /** Starts the emulators, the mail catcher and the file server. They stop when the script ends. */
 export async function startStack(addresses: Addresses, options: StackOptions = {}): Promise<void> {
   const { dataDirectory, watch = false } = options;
-  await checkEmulatorPrerequisites();
-  await checkPortsAreFree(addresses);
+  await checkPrerequisites(addresses);
 
   const stackDirectory = getStackDirectory(addresses.portOffset);
   const filesDirectory = getFilesDirectory(addresses);
