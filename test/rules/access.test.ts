@@ -4,7 +4,13 @@ import {
   buildExpense,
   buildTrip,
 } from '@waystamp/functions/tests/support/records';
-import { findAllowedCallers, owner, REVIEWER_IDS, seedRecord } from './support/environment';
+import {
+  clients,
+  findAllowedCallers,
+  owner,
+  REVIEWER_IDS,
+  seedRecord,
+} from './support/environment';
 
 const OWNER = ['owner'];
 const OWNER_AND_REVIEWER = ['owner', 'reviewer'];
@@ -140,4 +146,9 @@ test('nobody can write themself into users as an administrator', async () => {
     client.doc(`users/${id}`).set({ ...owner, id, role: 'admin', approval_scope: ['Sales'] }),
   );
   expect(allowedCallers).toEqual([]);
+});
+
+// The control of checkMutations.mts: it passes under any weakened rules that compile.
+test('a member can read their own user document', async () => {
+  expect((await clients.owner.doc(`users/${owner.id}`).get()).get('role')).toBe('employee');
 });

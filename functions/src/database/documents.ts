@@ -76,7 +76,7 @@ export async function readByIds<Data extends { id: string }>(
   ids: readonly (string | null)[],
 ): Promise<Map<string, Data>> {
   const references = [...new Set(ids)].filter((id) => id !== null).map((id) => collection.doc(id));
-  const records = (await readDocuments(reader, references)) as (Data | undefined)[];
+  const records = await readDocuments(reader, references);
   return new Map(
     records.filter((record) => record !== undefined).map((record) => [record.id, record]),
   );

@@ -52,7 +52,7 @@ async function deleteUserRecords(dependencies: Dependencies, userId: string): Pr
   await batch.commit();
 }
 
-/** The server has no MediaStore, so it hands out the files until the caller has removed them all. */
+/** The server has no MediaStore, so it lists files until the caller has removed them all. */
 export const purgeUser = defineCallable(
   'purgeUser',
   requireAdmin,

@@ -80,7 +80,7 @@ function buildHandOverNotifications(
   });
 }
 
-/** Reads the people in the same transaction, so that a concurrent job cannot leave a stale route. */
+/** Reads the users in the same transaction, so a concurrent job cannot leave a stale route. */
 async function reroutePage(
   scope: TransactionScope,
   references: readonly DocumentReference<Item>[],

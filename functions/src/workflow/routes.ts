@@ -31,7 +31,7 @@ export async function readDirectReviewers(
 /** Computes the live route. It runs a query only for an owner without a direct reviewer. */
 export async function readRoute(scope: TransactionScope, owner: User): Promise<Route> {
   const route = computeRoute(owner, await readDirectReviewers(scope, owner.org_id, [owner]));
-  if (route.reviewerIds.length > 0) return route;
+  if (route.isCovered) return route;
   return computeRoute(owner, await readActiveAdmins(scope, owner.org_id));
 }
 

@@ -37,7 +37,7 @@ export function addApprover(admin, overrides = {}) {
   return addUser(admin, { full_name: 'Daniel Weiss', role: 'approver', ...overrides });
 }
 
-/** Two approvers scoped to Sales, a Sales employee who reports to the first, and an administrator. */
+/** Two approvers scoped to Sales, an employee who reports to the first, and an administrator. */
 export async function addTeam() {
   const { admin, categories } = await addOrganization();
   const approver = await addApprover(admin, { approval_scope: ['Sales'] });
