@@ -1,13 +1,17 @@
 import { Text } from '@tamagui/core';
 import { use, type ReactElement } from 'react';
-import { toTextLength } from '../theme/metrics';
+import { toTextMetrics } from '../theme/metrics';
 import { HeadingFontLoadedContext } from '../theme/ThemeProvider';
 
-const FONT_SIZES = { display: 44, title: 32, section: 24 };
+const METRICS = {
+  display: toTextMetrics(44, 52),
+  title: toTextMetrics(32, 38),
+  section: toTextMetrics(24, 30),
+};
 
 interface Props {
   children: string;
-  size?: keyof typeof FONT_SIZES;
+  size?: keyof typeof METRICS;
   /** The outline level. Omit it for a figure that only borrows the typeface. */
   level?: 1 | 2;
   textAlign?: 'center';
@@ -21,8 +25,7 @@ export function Heading({ size = 'title', level, ...textProps }: Props): ReactEl
       role={level && 'heading'}
       aria-level={level}
       fontFamily={isFontLoaded ? 'heading' : 'body'}
-      fontSize={toTextLength(FONT_SIZES[size])}
-      lineHeight={1.2}
+      {...METRICS[size]}
       color="color"
       flexShrink={1}
       minWidth={0}

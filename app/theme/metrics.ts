@@ -16,3 +16,11 @@ export const TRANSITION_DURATION_MS = 180;
 export function toTextLength(points: number): number | `${number}rem` {
   return Platform.OS === 'web' ? `${points / 16}rem` : points;
 }
+
+/** A whole-point `lineHeight` keeps row heights whole, so virtualized rows meet without a seam. */
+export function toTextMetrics(
+  fontSize: number,
+  lineHeight: number,
+): { fontSize: ReturnType<typeof toTextLength>; lineHeight: number } {
+  return { fontSize: toTextLength(fontSize), lineHeight: lineHeight / fontSize };
+}

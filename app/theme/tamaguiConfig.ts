@@ -22,7 +22,12 @@ export const tamaguiConfig = createTamagui({
     body: createFont({ family: BODY_FONT_FAMILY, size: { md: 15 } }),
     heading: createFont({ family: headingFontFamily, size: { md: 24 } }),
   },
-  settings: { defaultFont: 'body', defaultPosition: 'relative', disableSSR: true, styleCompat: 'react-native' },
+  settings: {
+    defaultFont: 'body',
+    defaultPosition: 'relative',
+    disableSSR: true,
+    styleCompat: 'react-native',
+  },
 });
 
 type AppTamaguiConfig = typeof tamaguiConfig;

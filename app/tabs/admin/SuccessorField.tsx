@@ -24,7 +24,7 @@ export function SuccessorField({ userId, value, onChange }: Props): ReactElement
         onChange={onChange}
       />
       <Text variant="caption" muted>
-        {`They approve for ${formatCount(reportCount, 'person', 'people')}. Pending requests move too.`}
+        {`Your choice applies to ${formatCount(reportCount, 'person', 'people')} and their pending requests.`}
       </Text>
     </>
   );

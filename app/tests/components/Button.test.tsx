@@ -21,5 +21,5 @@ test.each(['disabled', 'isBusy', 'isLocked'])('%s ignores a press', async (propN
 
 test('the label gets native font metrics in points', async () => {
   await pressButton({});
-  expect(screen.getByText('Submit')).toHaveStyle({ fontSize: 16, lineHeight: 21.6 });
+  expect(screen.getByText('Submit')).toHaveStyle({ fontSize: 16, lineHeight: 22 });
 });

@@ -4,3 +4,6 @@ export { NETWORK_FAILURE, REFUSED_REQUEST } from './errorLog';
 export { test } from './fixtures';
 export { readMails, receiveCode } from './mailbox';
 export { requestCode, signIn } from './signIn';
+export * from './actions';
+export * from './locators';
+export * from './network';
