@@ -16,6 +16,7 @@ function createNativeProject(platform) {
     rootDir: '..',
     roots: ['<rootDir>/app'],
     testMatch: ['<rootDir>/app/tests/{screens,device,components}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     transform: {
       '\\.(mjs|[jt]sx?)$': [
         'babel-jest',
