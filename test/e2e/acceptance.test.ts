@@ -177,6 +177,7 @@ test('acceptance check 12: admin deactivation', async ({ organization, openAs, a
   await expect(getButton(adminPage, 'Reactivate')).toBeVisible();
   await employeePage.goto('/');
 
-  await expect(getField(employeePage, 'Organization email')).toBeVisible();
+  await getField(employeePage, 'Organization email').fill(organization.employee.email);
+  await getButton(employeePage, 'Continue').click();
   await expect(getText(employeePage, INACTIVE_MESSAGE)).toBeVisible();
 });

@@ -7,10 +7,7 @@ import { FormField } from '../../components/form/FormField';
 import { TextField } from '../../components/form/TextField';
 import { showToast } from '../../components/Toast';
 import { createId } from '../../data/createId';
-import { useAttachments } from '../../data/hooks/attachments';
-import { useCategories } from '../../data/hooks/directory';
 import { useDraftState } from '../../data/hooks/drafts';
-import { useItem, useTrips } from '../../data/hooks/items';
 import { useCurrentUser, useToday } from '../../data/hooks/session';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DocumentsField } from '../documents/DocumentsField';
@@ -18,13 +15,9 @@ import { AmountFields } from '../editor/AmountFields';
 import { EditorLayout } from '../editor/EditorLayout';
 import { useDraftEditor } from '../editor/useDraftEditor';
 import { DraftWarnings } from './DraftWarnings';
-import {
-  toExpenseContent,
-  toExpenseFormValues,
-  validateExpenseForm,
-  type ExpenseDefaults,
-} from './expenseFormValues';
+import { toExpenseContent, toExpenseFormValues, type ExpenseDefaults } from './expenseFormValues';
 import { CategoryField, TripField } from './ExpenseSelectFields';
+import { useExpenseValidation } from './useExpenseValidation';
 
 interface Props {
   id: string;
@@ -49,10 +42,10 @@ function AddAnotherButton({ id }: { id: string }): ReactElement | null {
 export function ExpenseForm({ id, title, initialExpense, initialContent }: Props): ReactElement {
   const today = useToday();
   const expense = { id, owner_id: useCurrentUser().id };
-  const attachments = useAttachments(expense).items;
-  const categories = useCategories().items;
-  const initialTrip = useItem('trip', initialContent.trip_id).record;
-  const approvedTrips = useTrips({ status: 'approved' }).items;
+  const { attachments, isLoading, validate } = useExpenseValidation(
+    expense,
+    initialContent.trip_id,
+  );
   const [isPreparing, setIsPreparing] = useState(false);
 
   const editor = useDraftEditor({
@@ -60,12 +53,7 @@ export function ExpenseForm({ id, title, initialExpense, initialContent }: Props
     id,
     initialValues: toExpenseFormValues(initialContent),
     toContent: toExpenseContent,
-    validate: (values) =>
-      validateExpenseForm(values, {
-        trip: [initialTrip, ...approvedTrips].find((trip) => trip?.id === values.trip_id),
-        category: categories.find((category) => category.id === values.category_id),
-        attachments,
-      }),
+    validate,
   });
   const { form } = editor;
   const { control } = form;
@@ -74,12 +62,13 @@ export function ExpenseForm({ id, title, initialExpense, initialContent }: Props
     if (form.getFieldState('documents').invalid) void form.trigger('documents');
   }, [form, attachments]);
 
+  const loadingMessage = isLoading ? 'Loading…' : undefined;
   return (
     <EditorLayout
       title={title}
       editor={editor}
       initialItem={initialExpense}
-      submitBlocker={isPreparing ? 'Preparing documents…' : undefined}
+      submitBlocker={isPreparing ? 'Preparing documents…' : loadingMessage}
     >
       <FormField control={control} name="documents">
         {({ error, ref }) => (

@@ -1,6 +1,4 @@
 import type { ExpenseContent } from '@waystamp/domain/records';
-import { validateExpense, type ExpenseContext } from '@waystamp/domain/validation';
-import type { FormErrors } from '../../components/form/createResolver';
 import { readAmountInput, toAmountText, type AmountValues } from '../editor/amountInput';
 
 /** The fields that a new expense starts with, and that "Add another" carries on. */
@@ -44,17 +42,4 @@ export function toExpenseContent(values: ExpenseFormValues): ExpenseContent {
     unparsed_amount: unparsedText,
     description: description || null,
   };
-}
-
-export function validateExpenseForm(
-  values: ExpenseFormValues,
-  context: ExpenseContext,
-): FormErrors {
-  const errors = validateExpense(toExpenseContent(values), {
-    ...context,
-    // Submit waits for uploads, so one in progress is not a form error.
-    attachments: context.attachments.map((attachment) => ({ ...attachment, uploaded: true })),
-  });
-  const { parseError } = readAmountInput(values.amountText, values.currency);
-  return { ...errors, amountText: parseError ?? errors.amount };
 }
