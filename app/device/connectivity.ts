@@ -6,9 +6,20 @@ import type { Connectivity } from './connectivityTypes';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity: Connectivity = {
-  // `isConnected` is null while the state is unknown.
-  watchNetwork: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  watchNetwork(listener) {
+    // `isConnected` is null while the state is unknown.
+    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS reports no network change to an app in the background.
+    const stopForeground = connectivity.watchForeground((isForeground) => {
+      if (isForeground) void NetInfo.refresh();
+    });
+    return () => {
+      stopNetInfo();
+      stopForeground();
+    };
+  },
 
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) =>

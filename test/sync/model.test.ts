@@ -33,6 +33,7 @@ test(
       if (stepNumber % STEPS_PER_CHECK === 0 || stepNumber === STEP_COUNT) {
         await settleWorld(world, pick);
         checkedCounts = await checkInvariants(world);
+        process.stdout.write(`Invariants hold after step ${stepNumber}\n`);
       }
     }
 

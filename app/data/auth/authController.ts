@@ -19,15 +19,15 @@ export type AuthState =
 export interface AuthController {
   store: StoreApi<AuthState>;
   /** Loads the services once, or again after a failure. Call it early to preload them. */
-  loadServices(): Promise<Services>;
-  requestCode(email: string): Promise<CallableOutput<'requestSignInCode'>>;
-  verifyCode(challengeId: string, code: string): Promise<void>;
+  loadServices: () => Promise<Services>;
+  requestCode: (email: string) => Promise<CallableOutput<'requestSignInCode'>>;
+  verifyCode: (challengeId: string, code: string) => Promise<void>;
   /** The state changes synchronously. It works offline and never rejects. */
-  signOut(): Promise<void>;
+  signOut: () => Promise<void>;
   /** Signs out because the server refused the session. */
-  endSession(reason: SignOutReason): void;
+  endSession: (reason: SignOutReason) => void;
   /** Replaces the signed-in user's record, also for the next start. */
-  updateUser(user: User): void;
+  updateUser: (user: User) => void;
 }
 
 const PUSH_UNREGISTER_TIMEOUT_MS = 1500;

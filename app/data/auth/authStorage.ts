@@ -4,12 +4,12 @@ import { readJson, removeKeys, type KeyValueStorage } from '../storage/keyValueS
 
 /** Writes never reject: with full storage, a sign-in still lasts until the app is closed. */
 interface AuthStorage {
-  readUser(): Promise<User | undefined>;
-  writeUser(user: User): Promise<void>;
-  removeUser(): Promise<void>;
-  readDeviceToken(email: string): Promise<string | null>;
-  writeDeviceToken(email: string, deviceToken: string): Promise<void>;
-  clearCache(userId: string): Promise<void>;
+  readUser: () => Promise<User | undefined>;
+  writeUser: (user: User) => Promise<void>;
+  removeUser: () => Promise<void>;
+  readDeviceToken: (email: string) => Promise<string | null>;
+  writeDeviceToken: (email: string, deviceToken: string) => Promise<void>;
+  clearCache: (userId: string) => Promise<void>;
 }
 
 function isUser(value: unknown): value is User {

@@ -10,14 +10,16 @@ import {
 import { buildUserPrefix } from '../storage/keys';
 import { readJson, removeKeys } from '../storage/keyValueStorage';
 import { selectCachedRecords, type CacheQuery } from './query';
-import { mergeRecords } from './recordCache';
+import { markRestored, mergeRecords } from './recordCache';
 
 /** Keeps a bounded copy of the record cache and the counts on the device. */
 export interface CacheStorage {
   /** Reads the stored copy into the store, and from then on writes changes back. */
-  load(): Promise<void>;
+  load: () => Promise<void>;
+  /** Starts the pending writes now, unless a recent eviction has suspended them. */
+  flush: () => void;
   /** Deletes the stored copy to free space. The store keeps its records. */
-  evict(): Promise<void>;
+  evict: () => Promise<void>;
 }
 
 /**
@@ -96,9 +98,14 @@ export function createCacheStorage(context: BaseContext): CacheStorage {
   const { userId, store, scope, device, queries } = context;
   const prefix = buildUserPrefix(userId, 'cache');
   const outdatedEntries = new Set<CachedCollection | 'counts'>();
-  const writeTimer = scope.createTimer(writeOutdatedEntries);
+  let isSuspended = false;
+  const writeTimer = scope.createTimer(() => {
+    isSuspended = false;
+    flush();
+  });
 
-  function writeOutdatedEntries(): void {
+  function flush(): void {
+    if (isSuspended || scope.isClosed()) return;
     const state = store.getState();
     const writes = [...outdatedEntries].map((name) =>
       device.storage.setItem(
@@ -129,8 +136,10 @@ export function createCacheStorage(context: BaseContext): CacheStorage {
   async function loadCollection(name: CachedCollection): Promise<void> {
     const entry = createEntrySchema(name).safeParse(await readJson(device.storage, prefix + name));
     if (!entry.success) return;
+    const storedRecords = entry.data.records as CachedRecord[];
+    markRestored(storedRecords);
     store.setState(({ records, completeQueryKeys }) => ({
-      records: mergeRecords(records, name, entry.data.records as CachedRecord[]),
+      records: mergeRecords(records, name, storedRecords),
       completeQueryKeys: new Set([...completeQueryKeys, ...entry.data.completeQueryKeys]),
     }));
   }
@@ -145,9 +154,11 @@ export function createCacheStorage(context: BaseContext): CacheStorage {
       await Promise.all([...CACHED_COLLECTIONS.map(loadCollection), loadCounts()]);
       store.subscribe(scheduleWrite);
       // The system may kill a background app before the timer fires.
-      scope.addCleanup(device.connectivity.watchForeground(writeOutdatedEntries));
+      scope.addCleanup(device.connectivity.watchForeground(flush));
     },
+    flush,
     async evict() {
+      isSuspended = true;
       for (const name of [...CACHED_COLLECTIONS, 'counts'] as const) outdatedEntries.add(name);
       writeTimer.restart(WRITE_DELAY_AFTER_EVICTION_MS);
       await removeKeys(device.storage, prefix);

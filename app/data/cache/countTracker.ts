@@ -15,7 +15,7 @@ import { isQueryComplete } from './recordCache';
 /** Maintains `serverCounts`. The server counts only where the cache is incomplete. */
 export interface CountTracker {
   /** Counts `name` again, or every counter. */
-  recount(name?: CounterName): void;
+  recount: (name?: CounterName) => void;
 }
 
 const RECOUNT_DELAY_MS = 250;

@@ -5,10 +5,10 @@ import { readJson } from '../storage/keyValueStorage';
 
 /** Copies of uploaded documents; the least recently used goes first. No method rejects. */
 export interface FileCache {
-  read(attachmentId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
-  write(attachmentId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  remove(attachmentId: string): Promise<void>;
-  clear(): Promise<void>;
+  read: (attachmentId: string) => Promise<Uint8Array<ArrayBuffer> | undefined>;
+  write: (attachmentId: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  remove: (attachmentId: string) => Promise<void>;
+  clear: () => Promise<void>;
 }
 
 const DIRECTORY = 'cache';

@@ -12,13 +12,13 @@ import { mergeRecords } from './recordCache';
 export interface Listener {
   query: CacheQuery;
   /** Subscribes afresh if the server is reachable, and otherwise only unsubscribes. */
-  restart(): void;
-  loadMore(): void;
+  restart: () => void;
+  loadMore: () => void;
   /** Whether this listener will report the next change of the record. */
-  isWatching(id: string): boolean;
+  isWatching: (id: string) => boolean;
   /** Protects a write by this device from a result that was computed before it. */
-  noteOwnWrite(id: string, record: CachedRecord | undefined): void;
-  close(): void;
+  noteOwnWrite: (id: string, record: CachedRecord | undefined) => void;
+  close: () => void;
 }
 
 const MIN_RETRY_DELAY_MS = 1000;

@@ -29,7 +29,7 @@ export function buildQuery<Name extends keyof Shapes>(
   const filters = Object.entries(where).map(([field, operator]) => ({
     field,
     operator,
-    value: values[field as keyof typeof values] as FilterValue,
+    value: values[field as keyof typeof values],
   }));
   return {
     key: `${collection}/${name}/${initialLimit}?${filters.map(({ value }) => String(value)).join('&')}`,

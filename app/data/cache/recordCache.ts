@@ -3,8 +3,18 @@ import isDeepEqual from 'fast-deep-equal';
 import type { CachedCollection, CachedRecord, RecordCache } from '../session/state';
 import type { CacheQuery } from './query';
 
-export function getRevision(record: CachedRecord): number {
-  return 'revision' in record ? record.revision : 0;
+/** Read from the device, and so older than any reply, even from a database restored from backup. */
+const restoredRecords = new WeakSet<CachedRecord>();
+
+export function markRestored(records: readonly CachedRecord[]): void {
+  for (const record of records) restoredRecords.add(record);
+}
+
+/** Positive if `record` is newer than `cached`, 0 for the same revision, negative if older. */
+export function compareVersions(record: CachedRecord, cached: CachedRecord): number {
+  if (!('revision' in record && 'revision' in cached) || restoredRecords.has(cached)) return 1;
+  // An item that was discarded and then created again by another device restarts at revision 1.
+  return record.created_at - cached.created_at || record.revision - cached.revision;
 }
 
 /**
@@ -20,7 +30,7 @@ export function mergeRecords(
   const current: ReadonlyMap<string, CachedRecord> = cache[collection];
   const changedRecords = records.filter((record) => {
     const cached = current.get(record.id);
-    return !cached || (getRevision(record) >= getRevision(cached) && !isDeepEqual(cached, record));
+    return !cached || (compareVersions(record, cached) >= 0 && !isDeepEqual(cached, record));
   });
   if (changedRecords.length === 0 && !removedIds.some((id) => current.has(id))) return cache;
 

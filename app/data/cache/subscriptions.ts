@@ -5,19 +5,19 @@ import type { ServerConnection } from '../session/serverConnection';
 import type { CachedCollection, CachedRecord } from '../session/state';
 import { createListener, type Listener } from './listener';
 import type { CacheQuery } from './query';
-import { getRevision, mergeRecords } from './recordCache';
+import { compareVersions, mergeRecords } from './recordCache';
 
 /** The only writer of the record cache. It runs one listener for each query in use. */
 export interface Subscriptions {
-  retain(query: CacheQuery): Unsubscribe;
-  loadMore(query: CacheQuery): void;
-  restartAll(): void;
+  retain: (query: CacheQuery) => Unsubscribe;
+  loadMore: (query: CacheQuery) => void;
+  restartAll: () => void;
   /** Caches the outcome of a request by this device. An undefined `record` does not exist. */
-  storeRecord<Name extends CachedCollection>(
+  storeRecord: <Name extends CachedCollection>(
     collection: Name,
     id: string,
     record: Collections[Name] | undefined,
-  ): void;
+  ) => void;
 }
 
 export function createSubscriptions(context: BaseContext, server: ServerConnection): Subscriptions {
@@ -61,7 +61,7 @@ export function createSubscriptions(context: BaseContext, server: ServerConnecti
     const { records } = store.getState();
     const cached = records[collection].get(id);
     // Re-routing and spend updates keep an item's revision, and only listeners deliver them.
-    if (cached && record && 'revision' in record && record.revision <= getRevision(cached)) return;
+    if (cached && record && compareVersions(record, cached) <= 0) return;
     for (const listener of listListeners(collection)) listener.noteOwnWrite(id, record);
     store.setState({
       records: mergeRecords(records, collection, record ? [record] : [], record ? [] : [id]),

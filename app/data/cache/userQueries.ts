@@ -13,13 +13,13 @@ export interface ExpenseFilter {
 
 /** The client queries, with the signed-in user's values. */
 export interface UserQueries {
-  trips(status?: Status): CacheQuery<'travelRequests'>;
-  expenses(filter?: ExpenseFilter): CacheQuery<'expenses'>;
-  expensesOnDate(date: CalendarDate): CacheQuery<'expenses'>;
-  draftExpensesOfTrips(tripIds: string[]): CacheQuery<'expenses'>;
-  waitingItems(type: ItemType): ItemQuery;
-  reviewQueue(filter: QueueFilter): ItemQuery[];
-  attachments(expense: ExpenseReference): CacheQuery<'attachments'>;
+  trips: (status?: Status) => CacheQuery<'travelRequests'>;
+  expenses: (filter?: ExpenseFilter) => CacheQuery<'expenses'>;
+  expensesOnDate: (date: CalendarDate) => CacheQuery<'expenses'>;
+  draftExpensesOfTrips: (tripIds: string[]) => CacheQuery<'expenses'>;
+  waitingItems: (type: ItemType) => ItemQuery;
+  reviewQueue: (filter: QueueFilter) => ItemQuery[];
+  attachments: (expense: ExpenseReference) => CacheQuery<'attachments'>;
   categories: CacheQuery<'categories'>;
   users: CacheQuery<'users'>;
   firstUsers: CacheQuery<'users'>;

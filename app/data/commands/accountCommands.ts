@@ -6,14 +6,14 @@ import type { SessionContext } from '../session/context';
 type ProfileFields = Partial<Pick<User, 'phone' | 'default_currency' | 'push_enabled'>>;
 
 export interface AccountCommands {
-  updateProfile(fields: ProfileFields): Promise<void>;
+  updateProfile: (fields: ProfileFields) => Promise<void>;
   /** Removes the user's files and records. After an interruption, another call finishes it. */
-  purgeUser(userId: string): Promise<void>;
+  purgeUser: (userId: string) => Promise<void>;
   /** Calls any other callable. A user or category in the reply enters the store. */
-  callServer<Name extends CallableName>(
+  callServer: <Name extends CallableName>(
     name: Name,
     input: CallableInput<Name>,
-  ): Promise<CallableOutput<Name>>;
+  ) => Promise<CallableOutput<Name>>;
 }
 
 const PARALLEL_REMOVAL_COUNT = 6;

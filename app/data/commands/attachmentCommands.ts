@@ -14,11 +14,11 @@ type Bytes = Uint8Array<ArrayBuffer>;
 
 export interface AttachmentCommands {
   /** The expense must exist, at least as a draft on this device. It awaits the device only. */
-  addAttachment(expenseId: string, document: PreparedDocument): Promise<void>;
-  removeAttachment(expenseId: string, attachmentId: string): Promise<void>;
-  retryAttachment(expenseId: string, attachmentId: string): void;
+  addAttachment: (expenseId: string, document: PreparedDocument) => Promise<void>;
+  removeAttachment: (expenseId: string, attachmentId: string) => Promise<void>;
+  retryAttachment: (expenseId: string, attachmentId: string) => void;
   /** Reads the unsent file, else the device's cache, else the MediaStore. */
-  readAttachment(attachment: AttachmentView): Promise<Bytes>;
+  readAttachment: (attachment: AttachmentView) => Promise<Bytes>;
 }
 
 export function createAttachmentCommands(

@@ -16,9 +16,9 @@ export interface Commands
     NotificationCommands,
     AccountCommands {
   /** Checks the session, resubscribes, recounts and retries pending work. It never rejects. */
-  refresh(): Promise<void>;
+  refresh: () => Promise<void>;
   /** Keeps drafts and unsent files for this user. It works offline and never rejects. */
-  signOut(): Promise<void>;
+  signOut: () => Promise<void>;
 }
 
 export function createCommands(

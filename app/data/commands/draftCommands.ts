@@ -11,18 +11,22 @@ import type { AttachmentCommands } from './attachmentCommands';
 /** These commands await the device only, so they work offline. */
 export interface DraftCommands {
   /** Cheap enough for every keystroke. The first call for an id creates the draft. */
-  saveDraft<Type extends ItemType>(type: Type, id: string, content: ContentOf<Type>): Promise<void>;
+  saveDraft: <Type extends ItemType>(
+    type: Type,
+    id: string,
+    content: ContentOf<Type>,
+  ) => Promise<void>;
   /**
    * Pins the revision that an editor loaded, so that a later edit on another device becomes a
    * conflict instead of being overwritten. Returns the function that releases it.
    */
-  beginEditing(type: ItemType, id: string): () => void;
-  discardDraft(type: ItemType, id: string): Promise<void>;
+  beginEditing: (type: ItemType, id: string) => () => void;
+  discardDraft: (type: ItemType, id: string) => Promise<void>;
   /**
    * Resolves to the id that holds the chosen text. For a locked or discarded item, `local` moves
    * the text and the unsent files to a new draft, and `remote` deletes them.
    */
-  resolveConflict(type: ItemType, id: string, choice: 'local' | 'remote'): Promise<string>;
+  resolveConflict: (type: ItemType, id: string, choice: 'local' | 'remote') => Promise<string>;
 }
 
 export function createDraftCommands(

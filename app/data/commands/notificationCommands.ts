@@ -3,8 +3,8 @@ import type { SessionContext } from '../session/context';
 
 export interface NotificationCommands {
   /** Shows at once. Offline, it is sent when the connection returns during this session. */
-  markNotificationRead(id: string): void;
-  markAllNotificationsRead(): Promise<void>;
+  markNotificationRead: (id: string) => void;
+  markAllNotificationsRead: () => Promise<void>;
 }
 
 const BATCH_SIZE = 200;

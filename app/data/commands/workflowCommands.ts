@@ -21,10 +21,10 @@ import { createRequestIdSource } from './requestIds';
 /** A concurrent repeat of an action shares its promise. The store holds the item that it returns. */
 export interface WorkflowCommands {
   /** Validates with the trip, category and documents. A waiting upload counts as ready. */
-  findSubmitErrors(expense: Expense): Promise<FieldErrors>;
+  findSubmitErrors: (expense: Expense) => Promise<FieldErrors>;
   /** Sends the draft and its files, then submits. */
-  submitItem(type: ItemType, id: string): Promise<Item>;
-  applyAction(item: Item, action: Decision | 'cancel', comment: string | null): Promise<Item>;
+  submitItem: (type: ItemType, id: string) => Promise<Item>;
+  applyAction: (item: Item, action: Decision | 'cancel', comment: string | null) => Promise<Item>;
 }
 
 type ItemVersion = Pick<Item, 'item_type' | 'id' | 'revision'>;
@@ -89,13 +89,24 @@ export function createWorkflowCommands(
     }
   }
 
-  /** Flushes, and returns the version whose text the user saw. */
+  function countTransitions(type: ItemType, id: string): number {
+    return getCachedItem(store.getState().records, type, id)?.timeline.length ?? 0;
+  }
+
+  /** Flushes, and returns the version that the user saw, so that the server refuses any other. */
   async function prepareVersion(type: ItemType, id: string): Promise<ItemVersion> {
-    const seenRevision = drafts.get(id) ? undefined : drafts.getBaseRevision(type, id);
-    await flushLocalChanges(type, id);
-    const revision = seenRevision ?? drafts.getBaseRevision(type, id);
-    if (revision === 0) throw new FailureError({ reason: 'not_found' });
-    return { item_type: type, id, revision };
+    const seenRevision = Math.max(1, drafts.getBaseRevision(type, id));
+    const seenTransitionCount = countTransitions(type, id);
+    const unpin = drafts.pinRevision(type, id);
+    try {
+      await flushLocalChanges(type, id);
+      const isOutdated = countTransitions(type, id) !== seenTransitionCount;
+      const revision = isOutdated ? seenRevision : drafts.getBaseRevision(type, id);
+      if (revision === 0) throw new FailureError({ reason: 'not_found' });
+      return { item_type: type, id, revision };
+    } finally {
+      unpin();
+    }
   }
 
   async function submitItem(type: ItemType, id: string): Promise<Item> {

@@ -62,8 +62,8 @@ export function isBasedOn(draft: Draft, remote: Item): boolean {
 /** Whether the user must choose between `draft` and `remote`, the cached server state. */
 export function hasConflict(draft: Draft, remote: Item | undefined, isRefused: boolean): boolean {
   if (draft.isDiscarded) return false;
-  if (!remote) return isRefused;
-  if (remote.revision < draft.baseRevision) return false;
+  // The cache may merely be behind, so only the server's own answer shows these conflicts.
+  if (!remote || remote.revision < draft.baseRevision) return isRefused;
   if (!isEditable(remote.status)) return isRefused || !hasContent(remote, draft.content);
   return !isBasedOn(draft, remote) && !hasContent(remote, draft.content);
 }

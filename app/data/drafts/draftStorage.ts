@@ -11,11 +11,11 @@ import { draftSchema } from './schemas';
  */
 export interface DraftStorage {
   /** Reads every entry, and returns the ids of their items. */
-  load(): Promise<string[]>;
+  load: () => Promise<string[]>;
   /** Returns the item's newest loaded entry that is not yet in use. Later writes replace it. */
-  takeEntry(id: string): Draft | undefined;
+  takeEntry: (id: string) => Draft | undefined;
   /** An undefined `draft` removes the entry. Of several queued writes, only the last is stored. */
-  write(id: string, draft: Draft | undefined): Promise<void>;
+  write: (id: string, draft: Draft | undefined) => Promise<void>;
 }
 
 interface Entry {

@@ -9,27 +9,31 @@ import { createDraftStorage } from './draftStorage';
 
 /** The drafts in the store and on the device. The store changes synchronously. */
 export interface DraftStore {
-  load(): Promise<void>;
-  get(id: string): Draft | undefined;
+  load: () => Promise<void>;
+  get: (id: string) => Draft | undefined;
   /** Returns the item's draft with `content`, without saving it. */
-  build(type: ItemType, id: string, content: Content): Draft;
+  build: (type: ItemType, id: string, content: Content) => Draft;
   /** Rejects as `storage_full`, in which case the draft is kept in memory and still syncs. */
-  save(draft: Draft): Promise<void>;
+  save: (draft: Draft) => Promise<void>;
   /** It never rejects: an entry that stays on the device is reconciled at the next start. */
-  remove(id: string): Promise<void>;
-  markRefused(id: string): void;
-  isInConflict(id: string): boolean;
+  remove: (id: string) => Promise<void>;
+  markRefused: (id: string) => void;
+  isInConflict: (id: string) => boolean;
   /** Makes the current revision the base of later edits, until the returned function is called. */
-  pinRevision(type: ItemType, id: string): () => void;
+  pinRevision: (type: ItemType, id: string) => () => void;
   /** Tells an open editor that its text now derives from `revision`. */
-  advancePin(id: string, revision: number): void;
+  advancePin: (id: string, revision: number) => void;
   /** The revision that the user's view of the item derives from, or 0 for a new item. */
-  getBaseRevision(type: ItemType, id: string): number;
+  getBaseRevision: (type: ItemType, id: string) => number;
 }
 
 const LIST_UPDATE_DELAY_MS = 400;
 
-export function createDraftStore(context: BaseContext, writeDurably: DurableWrite): DraftStore {
+export function createDraftStore(
+  context: BaseContext,
+  writeDurably: DurableWrite,
+  flushCache: () => void,
+): DraftStore {
   const { store, scope } = context;
   const storage = createDraftStorage(context, writeDurably);
   const pins = new Map<string, { revision: number; editorCount: number }>();
@@ -104,6 +108,8 @@ export function createDraftStore(context: BaseContext, writeDurably: DurableWrit
       setDraft(id, undefined);
       setFlag('unsavedDraftIds', id, false);
       setFlag('refusedDraftIds', id, false);
+      // The cache takes the text over first, or a kill now would reopen an older revision.
+      flushCache();
       const removal = storage.write(id, undefined);
       activateStoredEntry(id);
       await Promise.allSettled([removal]);

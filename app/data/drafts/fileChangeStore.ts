@@ -10,18 +10,18 @@ import { fileChangeSchema } from './schemas';
 
 /** Pending uploads, with their bytes, and pending removals, in the store and on the device. */
 export interface FileChangeStore {
-  load(): Promise<void>;
-  list(expenseId: string): FileChange[];
-  listUploads(expenseId: string): Upload[];
+  load: () => Promise<void>;
+  list: (expenseId: string) => FileChange[];
+  listUploads: (expenseId: string) => Upload[];
   /** False once `change` is finished, or replaced by a removal. */
-  isPending(change: FileChange): boolean;
-  readBytes(attachmentId: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
-  addUpload(upload: Upload, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  isPending: (change: FileChange) => boolean;
+  readBytes: (attachmentId: string) => Promise<Uint8Array<ArrayBuffer> | undefined>;
+  addUpload: (upload: Upload, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Replaces any upload of `attachment`, and deletes its bytes. */
-  addRemoval(attachment: Attachment): Promise<void>;
+  addRemoval: (attachment: Attachment) => Promise<void>;
   /** Forgets `change` and its bytes, if it is still pending. It never rejects. */
-  finish(change: FileChange): Promise<void>;
-  setUploadState(upload: Upload, state: UploadState | undefined): void;
+  finish: (change: FileChange) => Promise<void>;
+  setUploadState: (upload: Upload, state: UploadState | undefined) => void;
 }
 
 export function createFileChangeStore(

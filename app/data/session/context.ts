@@ -16,7 +16,7 @@ export interface Device {
   storage: KeyValueStorage;
   fileStorage: FileStorage;
   connectivity: Connectivity;
-  createId(): string;
+  createId: () => string;
 }
 
 export interface BaseContext {

@@ -1,17 +1,17 @@
 export interface Timer {
   /** Replaces any pending run. */
-  restart(delayMs: number): void;
+  restart: (delayMs: number) => void;
   /** Keeps a pending run, so that a stream of calls cannot postpone it. */
-  startIfIdle(delayMs: number): void;
-  cancel(): void;
+  startIfIdle: (delayMs: number) => void;
+  cancel: () => void;
 }
 
 /** Owns the timers and subscriptions of one session, so that none outlives it. */
 export interface Scope {
-  isClosed(): boolean;
-  addCleanup(cleanup: () => void): void;
-  createTimer(callback: () => void): Timer;
-  close(): void;
+  isClosed: () => boolean;
+  addCleanup: (cleanup: () => void) => void;
+  createTimer: (callback: () => void) => Timer;
+  close: () => void;
 }
 
 export function createScope(): Scope {

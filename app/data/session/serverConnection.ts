@@ -8,17 +8,17 @@ type Operation<Result> = (services: Services) => Promise<Result>;
 
 /** Maintains `isOnline`, and bounds every wait for the network. */
 export interface ServerConnection {
-  start(): void;
+  start: () => void;
   /** Rejects as `unreachable` when offline, after a timeout and when the session stops. */
-  request<Result>(operation: Operation<Result>): Promise<Result>;
+  request: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Like `request`, but it outlasts a failed probe, which a large file on a slow link can cause. */
-  transfer<Result>(sizeBytes: number, operation: Operation<Result>): Promise<Result>;
+  transfer: <Result>(sizeBytes: number, operation: Operation<Result>) => Promise<Result>;
   /** Settles as `operation` does, or rejects as soon as the server is unreachable. */
-  runWhileOnline<Result>(operation: Operation<Result>): Promise<Result>;
+  runWhileOnline: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Probes the server, and signs out if it refuses the session. It never rejects. */
-  checkSession(): Promise<void>;
+  checkSession: () => Promise<void>;
   /** Like `checkSession`, unless a probe is in progress. */
-  diagnoseFailure(): void;
+  diagnoseFailure: () => void;
 }
 
 /** Long enough for a cold start of the function. */

@@ -72,7 +72,7 @@ export async function openSession(
   const writeDurably = createDurableWrite(() =>
     Promise.allSettled([cacheStorage.evict(), fileCache.clear()]),
   );
-  const drafts = createDraftStore(base, writeDurably);
+  const drafts = createDraftStore(base, writeDurably, cacheStorage.flush);
   const fileChanges = createFileChangeStore(base, writeDurably);
   await Promise.all([cacheStorage.load(), drafts.load(), fileChanges.load()]);
 

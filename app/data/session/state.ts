@@ -50,7 +50,7 @@ export interface SessionState {
   listedDrafts: ReadonlyMap<string, Draft>;
   /** The drafts whose last write to the device failed. */
   unsavedDraftIds: ReadonlySet<string>;
-  /** The drafts whose item the sync worker found locked or deleted. */
+  /** The drafts whose item the sync worker found locked, deleted or rolled back. */
   refusedDraftIds: ReadonlySet<string>;
   /** By attachment id. */
   fileChanges: ReadonlyMap<string, FileChange>;

@@ -2,19 +2,20 @@ import { ITEM_COLLECTIONS, type Item } from '@waystamp/domain/records';
 import { selectCachedRecords } from '../cache/query';
 import { isBasedOn, type Draft } from '../drafts/draft';
 import type { SessionContext } from '../session/context';
-import { removeStoredFile, syncFiles } from './syncFiles';
+import { syncFiles } from './syncFiles';
 
 /** Resolves to false, and removes no stored file, if there is one that the user has not seen. */
 async function removeExpenseFiles(context: SessionContext, draft: Draft): Promise<boolean> {
-  const { userId, store, server, queries } = context;
+  const { userId, store, server, queries, fileChanges } = context;
   await syncFiles(context, draft.id);
   const query = queries.attachments({ id: draft.id, owner_id: userId });
   const fetched = await server.request(({ backend }) => backend.fetchRecords(query, Infinity));
   if (fetched.some(({ id }) => !draft.discardedFileIds.includes(id))) return false;
   // An open listener may answer the fetch, and may not have seen this device's last upload yet.
   const cached = selectCachedRecords(store.getState().records, query);
-  const attachments = new Map([...cached, ...fetched].map((record) => [record.id, record]));
-  for (const attachment of attachments.values()) await removeStoredFile(context, attachment);
+  // Stored removals are completed even if the discard is interrupted and then cancelled.
+  for (const attachment of [...cached, ...fetched]) await fileChanges.addRemoval(attachment);
+  await syncFiles(context, draft.id);
   return true;
 }
 

@@ -27,36 +27,47 @@ function setUploaded(
   );
 }
 
+function removeFromMediaStore({ server }: SessionContext, attachment: Attachment): Promise<void> {
+  return server.request((services) => requireMediaStore(services).remove(attachment.object_path));
+}
+
 /** Writes the record as not uploaded, then the file, then `uploaded`. Each step can be repeated. */
 async function uploadFile(context: SessionContext, upload: Upload): Promise<void> {
-  const { server, fileChanges, fileCache } = context;
+  const { scope, server, fileChanges, fileCache } = context;
   const { id, expense_id, mime } = upload.attachment;
   fileChanges.setUploadState(upload, 'uploading');
   const bytes = await fileChanges.readBytes(id);
+  // A transaction outlives its timeout, by when the user may have removed the file.
+  const canCreateRecord = (): boolean =>
+    bytes !== undefined && fileChanges.isPending(upload) && !scope.isClosed();
   const record = await transactAttachment(
     context,
     id,
-    (current) => current ?? (bytes && upload.attachment),
+    (current) => current ?? (canCreateRecord() ? upload.attachment : undefined),
   );
   if (!record?.uploaded) {
     if (!bytes) return fileChanges.setUploadState(upload, 'lost');
     await server.transfer(bytes.byteLength, (services) =>
       requireMediaStore(services).put(expense_id, { id, mime, bytes }),
     );
-    await setUploaded(context, id, true);
+    const isRemovedElsewhere = !(await setUploaded(context, id, true));
+    if (isRemovedElsewhere) await removeFromMediaStore(context, upload.attachment);
   }
   if (bytes) await fileCache.write(id, bytes);
   await fileChanges.finish(upload);
 }
 
 /** Reverses an upload, so that a record marked `uploaded` always has its file. */
-export async function removeStoredFile(
-  context: SessionContext,
-  { id, object_path }: Attachment,
-): Promise<void> {
-  if (!(await setUploaded(context, id, false))) return;
-  await context.server.request((services) => requireMediaStore(services).remove(object_path));
-  await transactAttachment(context, id, () => undefined);
+async function removeStoredFile(context: SessionContext, attachment: Attachment): Promise<void> {
+  const { id } = attachment;
+  // The loop repeats only if another device completes the upload between two steps.
+  while (await setUploaded(context, id, false)) {
+    await removeFromMediaStore(context, attachment);
+    const keptRecord = await transactAttachment(context, id, (current) =>
+      current?.uploaded ? current : undefined,
+    );
+    if (!keptRecord) break;
+  }
   await context.fileCache.remove(id);
 }
 

@@ -59,6 +59,8 @@ async function confirmDraft({ drafts }: SessionContext, remote: Item): Promise<v
     drafts.advancePin(remote.id, remote.revision);
     const rebasedDraft = { ...draft, baseRevision: remote.revision, sentContents: [] };
     await Promise.allSettled([drafts.save(rebasedDraft)]);
+  } else if (remote.revision < draft.baseRevision) {
+    drafts.markRefused(remote.id);
   }
 }
 

@@ -6,9 +6,9 @@ import { fitsLengthLimits, syncItem } from './syncItem';
 /** Sends drafts and files whenever the server is reachable. It never submits anything. */
 export interface SyncWorker {
   /** Syncs one item now, after any run for it that is in progress. */
-  flushItem(type: ItemType, id: string): Promise<void>;
+  flushItem: (type: ItemType, id: string) => Promise<void>;
   /** Starts a pass without the typing delay, and ends the backoff of `id`, or of every item. */
-  wake(id?: string): void;
+  wake: (id?: string) => void;
 }
 
 /** Firestore sustains about one write a second to a document. */

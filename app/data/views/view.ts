@@ -5,7 +5,7 @@ import type { SessionState } from '../session/state';
 export interface View<Value> {
   queries: readonly CacheQuery[];
   /** Returns the same object for as long as the value is unchanged. */
-  select(state: SessionState): Value;
+  select: (state: SessionState) => Value;
 }
 
 /** Returns a function that gives back its previous argument if the new one is equal to it. */

@@ -96,6 +96,17 @@ test('a stale edit does not recreate a discarded item', async () => {
   expect(getConflict(device)).toMatchObject({ local: { merchant: 'Local' }, remote: undefined });
 });
 
+test('an edit based on a revision that a restored database lacks becomes a conflict', async () => {
+  server.update('expenses', 'expense', { revision: 5 });
+  const device = await startOfflineDevice();
+  await saveMerchant(device, 'Local');
+  editRemotely();
+  await device.restart();
+  await reconnect(device);
+
+  expect(getConflict(device).remote).toMatchObject({ merchant: 'Remote', revision: 2 });
+});
+
 describe.each([
   ['submitted', submitRemotely],
   ['discarded', discardRemotely],

@@ -82,6 +82,20 @@ test('a receipt added on another device cancels an earlier discard', async () =>
   expect(server.files.size).toBe(1);
 });
 
+test('a discard that is interrupted and then cancelled leaves no half-removed file', async () => {
+  const device = await startDevice();
+  await device.commands.saveDraft('expense', 'expense', buildExpenseContent());
+  await device.commands.addAttachment('expense', buildDocument());
+  await advanceTime();
+  device.network.injectOnce('remove', 'failure');
+  await device.commands.discardDraft('expense', 'expense');
+  await advanceTime();
+  server.update('expenses', 'expense', { merchant: 'Edited elsewhere', revision: 2 });
+  await advanceTime(5000);
+
+  expect(server.list('attachments')).toEqual([]);
+});
+
 test('a returned item cannot be discarded', async () => {
   server.put('expenses', buildExpense(employee, { id: 'expense', status: 'returned' }));
   const device = await startDevice();

@@ -33,6 +33,17 @@ test('a draft saved offline reaches the server on reconnection, still as a draft
   expect(device.storage.listKeys('/drafts/')).toEqual([]);
 });
 
+test('text that was synced just before a kill is there at an offline start', async () => {
+  const device = await startDevice();
+  await savePurpose(device, 'Trade fair');
+  await advanceTime(1000);
+  expect(device.storage.listKeys('/drafts/')).toEqual([]);
+  device.setNetwork('disconnected');
+  await device.restart();
+
+  expect(device.getItem('trip', 'trip').purpose).toBe('Trade fair');
+});
+
 test('an editor that is opened and left untouched leaves no draft', async () => {
   const device = await startDevice();
   device.commands.beginEditing('trip', 'trip')();

@@ -77,6 +77,18 @@ describe('submitting a trip', () => {
     });
   });
 
+  test('does not pass over a return that the user has not seen', async () => {
+    const device = await startWithTripDraft();
+    server.listeners.clear();
+    device.network.injectOnce('transact:travelRequests', 'lostReply');
+    await advanceTime();
+    const timeline = [{ action: 'submit' }, { action: 'return' }];
+    server.update('travelRequests', 'trip', { status: 'returned', revision: 3, timeline });
+
+    const submission = device.commands.submitItem('trip', 'trip');
+    expect(await getFailureReason(submission)).toBe('stale_revision');
+  });
+
   test('from an editor does not submit text that the editor never showed', async () => {
     const device = await startWithTripDraft();
     await advanceTime();

@@ -7,12 +7,13 @@ import { createSessionClaims } from '@waystamp/functions/src/signIn/session';
 import * as adminApp from 'firebase-admin/app';
 import * as adminAuth from 'firebase-admin/auth';
 import * as adminFirestore from 'firebase-admin/firestore';
-import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
+import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { Backend } from '../../../app/data/backend';
 import { FailureError } from '../../../app/data/failure';
+import type { FirebaseConnection } from '../../../app/data/firebase/connection';
 import { createFirebaseBackend } from '../../../app/data/firebase/firebaseBackend';
 import { TestDevice } from '../../../app/tests/data/support/testDevice';
 import { MemoryServer } from '../../../app/tests/support/memoryBackend';
@@ -41,10 +42,10 @@ export class Environment {
   admin: User;
   categories: Category[];
   readonly devices: TestDevice[] = [];
+  readonly connections: FirebaseConnection[] = [];
   /** Only its MediaStore and files are used. */
   readonly media = new MemoryServer();
   private readonly serverApp = adminApp.initializeApp({ projectId }, randomUUID());
-  private readonly clientApps: FirebaseApp[] = [];
   private readonly mailSubjects = new Map<string, string>();
   private readonly hashKey = randomUUID();
   readonly firestore = adminFirestore.getFirestore(this.serverApp);
@@ -90,8 +91,12 @@ export class Environment {
 
   private createBackend(): Backend {
     const app = initializeApp({ projectId, apiKey: 'emulator' }, randomUUID());
-    this.clientApps.push(app);
-    const connection = { auth: getAuth(app), firestore: getFirestore(app) };
+    const connection = {
+      auth: getAuth(app),
+      firestore: getFirestore(app),
+      functions: getFunctions(app),
+    };
+    this.connections.push(connection);
     const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
     connectFirestoreEmulator(connection.firestore, host, Number(port));
     connectAuthEmulator(connection.auth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, {
@@ -105,8 +110,7 @@ export class Environment {
         throw new FailureError(error.failure ?? { reason: 'unexpected' }, error);
       });
     };
-    const functions = getFunctions(app);
-    return { ...createFirebaseBackend({ ...connection, functions }), callFunction };
+    return { ...createFirebaseBackend(connection), callFunction };
   }
 
   async signIn(device: TestDevice, user: User): Promise<void> {
@@ -132,7 +136,8 @@ export class Environment {
 
   async close(): Promise<void> {
     for (const device of this.devices) device.kill();
-    await Promise.all([...this.clientApps.map(deleteApp), this.firestore.terminate()]);
+    await Promise.all(this.connections.map(({ auth }) => deleteApp(auth.app)));
+    await this.firestore.terminate();
     await adminApp.deleteApp(this.serverApp);
   }
 }
