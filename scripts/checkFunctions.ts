@@ -19,7 +19,8 @@ runScript(async () => {
   addCleanup(() => rm(directory, { recursive: true }));
   await cp(builtDirectory, directory, { recursive: true });
   await runCommand({
-    argv: ['npm', 'install', '--prefix', directory, '--omit=dev', '--no-audit', '--no-fund'],
+    // The manifest's `engines` names the deployed runtime, which the local Node need not match.
+    argv: ['npm', 'install', '--prefix', directory, '--no-engine-strict', '--no-audit'],
     cwd: directory,
   });
 

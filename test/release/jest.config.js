@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'release',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/release'],
+};
