@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@?expo',
   '@?tamagui',
-  '@shopify/flash-list',
   'standard-navigation',
 ];
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { useIsWide } from '../hooks/useIsWide';
 import { SPACE } from '../theme/metrics';
 import { Heading } from './Heading';
@@ -22,6 +23,7 @@ const LIST_SHEET_HEIGHT = 620;
 export function Sheet({ title, onClose, hasList = false, children }: Props): ReactElement {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       transparent

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { CardSegment, Divider } from './Card';
 import { ContentColumn } from './Screen';
 import { Column } from './Stack';
@@ -25,8 +25,8 @@ interface Entry<Item> {
   isLast: boolean;
 }
 
-/** New rows arrive at the top and must be visible there, not scrolled out of view. */
-const SCROLL_ANCHORING = { disabled: true };
+/** Mounts about one screen of rows for the first frame, and two more on each side afterwards. */
+export const WINDOWING = { initialNumToRender: 10, maxToRenderPerBatch: 6, windowSize: 5 };
 
 function groupItems<Item>(
   items: readonly Item[],
@@ -40,7 +40,10 @@ function groupItems<Item>(
   }));
 }
 
-/** A list of any length whose rows are drawn as cards. Only the visible rows are mounted. */
+/**
+ * A list of any length whose rows are drawn as cards. Rows are windowed but not recycled, because
+ * recycling makes the keyboard and screen-reader order differ from the visual order.
+ */
 export function VirtualList<Item extends { id: string }>({
   items,
   renderItem,
@@ -79,11 +82,11 @@ export function VirtualList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
+      {...WINDOWING}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.item.id}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <ContentColumn gap="md" paddingTop="xs" paddingBottom={header ? 'md' : 0}>
@@ -92,7 +95,7 @@ export function VirtualList<Item extends { id: string }>({
       }
       ListFooterComponent={<ContentColumn paddingBottom="sm">{footer}</ContentColumn>}
       onEndReached={onEndReached}
-      onEndReachedThreshold={0.5}
+      onEndReachedThreshold={0.3}
       refreshing={isRefreshing}
       onRefresh={onRefresh && handleRefresh}
     />

@@ -3,7 +3,6 @@ import {
   confirmAction,
   createExpense,
   createTrip,
-  dropNextReply,
   expect,
   findRecords,
   getButton,
@@ -15,6 +14,7 @@ import {
   NETWORK_FAILURE,
   readRecord,
   REFUSED_REQUEST,
+  runWithLostReply,
   test,
   updateUser,
 } from './support';
@@ -96,8 +96,9 @@ test('a lost reply keeps the typed comment, and the repeat decides once', async 
   allowErrors(NETWORK_FAILURE);
   const trip = await createTrip(organization.employee, { status: 'submitted' });
   const page = await openAs(organization.approver, { path: `/trips/${trip.id}` });
-  await dropNextReply(page.context(), 'transitionItem');
-  await confirmAction(page, 'Reject', { Comment: 'The same course runs online.' });
+  await runWithLostReply(page, 'transitionItem', () =>
+    confirmAction(page, 'Reject', { Comment: 'The same course runs online.' }),
+  );
   await expect(getText(page, /^Waystamp cannot be reached/)).toBeVisible();
   await expect(getField(page, 'Comment')).toHaveValue('The same course runs online.');
   await getButton(getSheet(page), 'Reject').click();

@@ -5,7 +5,6 @@ import {
   createExpense,
   createTrip,
   createUser,
-  dropNextReply,
   expect,
   fillFields,
   findRecords,
@@ -19,6 +18,7 @@ import {
   NETWORK_FAILURE,
   readRecord,
   readStoredFile,
+  runWithLostReply,
   saveCategory,
   signIn,
   submitEditor,
@@ -151,8 +151,7 @@ test('a submission whose reply is lost ends as Submitted, once and without an er
 }) => {
   const trip = await createTrip(organization.employee);
   const page = await openAs(organization.employee, { path: `/trips/${trip.id}/edit` });
-  await dropNextReply(page.context(), 'transitionItem');
-  await submitEditor(page);
+  await runWithLostReply(page, 'transitionItem', () => submitEditor(page));
 
   await expect(getTimelineRows(page)).toHaveCount(1);
   await expect(page.getByRole('alert')).toBeHidden();

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameName, normalizeLine } from '@waystamp/domain/text';
 import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
@@ -10,6 +10,7 @@ import { Pressable } from '../Pressable';
 import { Sheet } from '../Sheet';
 import { Column } from '../Stack';
 import { Text } from '../Text';
+import { WINDOWING } from '../VirtualList';
 import { SearchField } from './SearchField';
 import { createOptionSearch, type Option } from './searchOptions';
 
@@ -98,11 +99,11 @@ export function OptionSheet({
           onSubmitEditing={() => selectOption(isSearching ? matches[0] : undefined)}
         />
       </Column>
-      <FlashList
+      <FlatList
+        {...WINDOWING}
         data={matches}
         keyExtractor={(option) => option.id}
         renderItem={({ item }) => renderOption(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         onEndReached={onLoadMore}
         ListEmptyComponent={

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 import { getAddresses } from '@waystamp/dev/addresses';
 
 const isBackendUrl = (url: URL) => url.port !== String(getAddresses().ports.app);
@@ -12,9 +12,13 @@ export function unblockBackend(context: BrowserContext) {
   return context.unroute(isBackendUrl);
 }
 
-/** Lets the next call of a callable reach the server, and drops its reply. */
-export function dropNextReply(context: BrowserContext, callableName: string) {
-  return context.route(
+/** Runs `action`, lets its call of `callableName` reach the server, and drops the reply. */
+export async function runWithLostReply(
+  page: Page,
+  callableName: string,
+  action: () => Promise<unknown>,
+) {
+  await page.route(
     `**/${callableName}`,
     async (route) => {
       await route.fetch();
@@ -22,4 +26,8 @@ export function dropNextReply(context: BrowserContext, callableName: string) {
     },
     { times: 1 },
   );
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith(callableName)),
+    action(),
+  ]);
 }

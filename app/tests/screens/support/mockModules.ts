@@ -1,4 +1,2 @@
-import '@shopify/flash-list/jestSetup';
-
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: async () => null }));
