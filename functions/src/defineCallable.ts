@@ -8,7 +8,7 @@ import type { Dependencies } from './dependencies';
 import { parseInput, type Schema } from './parseInput';
 import type { RequestAuth } from './signIn/session';
 
-export interface CallRequest {
+interface CallRequest {
   data: unknown;
   auth?: RequestAuth | undefined;
   callerAddress: string;

@@ -5,11 +5,12 @@ import {
   type Item,
   type ItemType,
 } from '@waystamp/domain/records';
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-  Transaction,
+import {
+  GrpcStatus,
+  type CollectionReference,
+  type DocumentReference,
+  type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import type { ServerCollections } from './serverRecords';
 
@@ -23,12 +24,23 @@ export interface TransactionScope {
 
 type RecordAt<Reference> = Reference extends DocumentReference<infer Data> ? Data : never;
 
+/**
+ * When a read loses a lock conflict, the SDK repeats it in the aborted transaction. It restarts the
+ * transaction if the reply is "transaction has expired", but not for the emulator's wording.
+ */
+function rethrowClosedAsAborted(error: Error): never {
+  const isClosed = error.message.includes('Transaction is invalid or closed');
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 /** `runOperation` may run several times, so mail and Auth changes belong after the commit. */
 export function runTransaction<Result>(
   firestore: Firestore,
   runOperation: (scope: TransactionScope) => Promise<Result>,
 ): Promise<Result> {
-  return firestore.runTransaction((transaction) => runOperation({ firestore, transaction }));
+  return firestore.runTransaction((transaction) =>
+    runOperation({ firestore, transaction }).catch(rethrowClosedAsAborted),
+  );
 }
 
 export function getCollection<Name extends keyof Records>(

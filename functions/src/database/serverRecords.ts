@@ -48,7 +48,7 @@ export interface AccountCounters {
 }
 
 /** Its id is the keyed hash of the caller address. */
-export interface CallerCounters {
+interface CallerCounters {
   id: string;
   unknown_emails: { email_hash: string; at: Instant }[];
   delete_at: Timestamp;
@@ -62,7 +62,7 @@ export interface UserJob {
   is_renamed: boolean;
 }
 
-export interface CategoryJob {
+interface CategoryJob {
   id: string;
   subject_type: 'category';
   subject_id: string;
@@ -72,7 +72,7 @@ export interface CategoryJob {
 export type PropagationJob = UserJob | CategoryJob;
 
 /** Exists from the first call of a purge to its end. Its id is the user's id. */
-export interface PurgeMarker {
+interface PurgeMarker {
   id: string;
 }
 

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { getReference } from '../database/documents';
+import { getReference, runTransaction } from '../database/documents';
 import { buildQuery, deleteMatches } from '../database/queries';
 import { defineCallable } from '../defineCallable';
 import type { Dependencies } from '../dependencies';
@@ -18,7 +18,7 @@ const PER_USER_COLLECTIONS = ['users', 'accountCounters', 'lastReminders', 'purg
 
 /** Blocks edits and reactivation of the user. Returns false if the user no longer exists. */
 function markPurgeStarted(firestore: Firestore, orgId: string, userId: string): Promise<boolean> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async ({ transaction }) => {
     const user = (await transaction.get(getReference(firestore, 'users', userId))).data();
     if (!user) return false;
     if (user.org_id !== orgId) throw new FailureError({ reason: 'not_found' });

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection, getReference, readByIds } from '../database/documents';
+import { getCollection, getReference, readByIds, runTransaction } from '../database/documents';
 import { buildQuery, readPages } from '../database/queries';
 
 /** Updates `category_name` on the category's expenses that have been submitted. */
@@ -14,7 +14,7 @@ export async function copyCategoryName(firestore: Firestore, categoryId: string)
     buildQuery(firestore, 'expensesByCategory', values).select(),
   )) {
     const expenseIds = page.map(({ id }) => id);
-    await firestore.runTransaction(async (transaction) => {
+    await runTransaction(firestore, async ({ transaction }) => {
       // Read again, so that this page cannot overwrite a later rename.
       const { name } = (await transaction.get(categoryReference)).data() ?? category;
       const expenses = await readByIds(transaction, collection, expenseIds);

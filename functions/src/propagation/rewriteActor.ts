@@ -1,6 +1,6 @@
 import type { Item, TimelineEntry } from '@waystamp/domain/records';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getItemReference, readDocuments } from '../database/documents';
+import { getItemReference, readDocuments, runTransaction } from '../database/documents';
 import { buildQuery, readPages, toRecords } from '../database/queries';
 
 type Actor = Pick<TimelineEntry, 'actor_id' | 'actor_name'>;
@@ -29,7 +29,7 @@ export async function rewriteActor(
     const itemReferences = toRecords(page).map(({ item_type, item_id }) =>
       getItemReference(firestore, item_type, item_id),
     );
-    await firestore.runTransaction(async (transaction) => {
+    await runTransaction(firestore, async ({ transaction }) => {
       // Several approvals of one item yield the same record, which is written once.
       for (const item of new Set(await readDocuments(transaction, itemReferences))) {
         if (!item) continue;

@@ -1,6 +1,6 @@
 import { canReview } from '@waystamp/domain/routing';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection, readByIds } from '../database/documents';
+import { getCollection, readByIds, runTransaction } from '../database/documents';
 import { buildQuery, readPages } from '../database/queries';
 
 /**
@@ -16,7 +16,7 @@ export async function updateReports(
   const reportsQuery = buildQuery(firestore, 'usersByApprover', { approver_id: approverId });
   for await (const page of readPages(reportsQuery.select())) {
     const reportIds = page.map(({ id }) => id);
-    await firestore.runTransaction(async (transaction) => {
+    await runTransaction(firestore, async ({ transaction }) => {
       const [candidates, reports] = await Promise.all([
         readByIds(transaction, users, [approverId, successorId]),
         readByIds(transaction, users, reportIds),

@@ -1,6 +1,6 @@
 import type { User } from '@waystamp/domain/records';
 import { Timestamp } from 'firebase-admin/firestore';
-import { getReference } from '../database/documents';
+import { getReference, runTransaction } from '../database/documents';
 import { buildQuery, toRecords } from '../database/queries';
 import type { Dependencies } from '../dependencies';
 import { computeKeyedHash } from './credentials';
@@ -23,7 +23,7 @@ export async function findAccount(
   const callerHash = computeKeyedHash(getHashKey(), 'source', callerAddress);
   const emailHash = computeKeyedHash(getHashKey(), 'email', email);
   const countersReference = getReference(firestore, 'callerCounters', callerHash);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async ({ transaction }) => {
     const unknownEmails = (await transaction.get(countersReference)).data()?.unknown_emails ?? [];
     const now = getNow();
     assertNoDelay(computeDelayMs(unknownEmails, unknownEmailsPerCaller, now));

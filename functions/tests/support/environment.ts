@@ -3,6 +3,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { Firestore } from 'firebase-admin/firestore';
 import { callables } from '../../src/callables';
+import { FailureError } from '../../src/FailureError';
 import { createSessionClaims } from '../../src/signIn/session';
 
 export const START_TIME = Date.parse('2027-03-01T12:00:00Z');
@@ -52,7 +53,7 @@ export function callAs(user, name, data = {}) {
 export function getFailure(call) {
   return call.then(
     () => undefined,
-    (error) => error.details ?? Promise.reject(error),
+    (error) => (error instanceof FailureError ? error.details : Promise.reject(error)),
   );
 }
 
