@@ -41,10 +41,9 @@ async function seedCompany(): Promise<void> {
   const people = await seedPeople();
   await saveCategory(people.amira, 'Meals', { daily_limit: 60 });
   await saveCategory(people.amira, 'Gifts', { active: false });
-  await Promise.all([
-    ...EMPLOYEE_TRIPS.map((trip) => seedTrip(people.maya, trip)),
-    ...COLLEAGUE_TRIPS.map(({ owner, ...trip }) => seedTrip(people[owner], trip)),
-  ]);
+  // In sequence: concurrent transactions wait seconds for each other's locks in the emulator.
+  for (const trip of EMPLOYEE_TRIPS) await seedTrip(people.maya, trip);
+  for (const { owner, ...trip } of COLLEAGUE_TRIPS) await seedTrip(people[owner], trip);
   await seedLeaver(people);
   await seedNotifications(people);
 }
