@@ -43,16 +43,20 @@ export async function renderReceiptPhoto(receipt: Receipt): Promise<PreparedDocu
   const paperHeight = rows.length * LINE_HEIGHT + 2 * PAPER_PADDING;
   const paperSize = `width="${PAPER_WIDTH}" height="${paperHeight}"`;
   const angle = receipt.merchant.length % 2 === 0 ? -2 : 1.5;
+  // Stacked outlines look like a blur, and render several times faster than an SVG filter.
+  const shadowLayers = [4, 10, 16, 22, 28, 36, 44].map(
+    (strokeWidth) => `<rect y="${strokeWidth / 3}" ${paperSize} fill="none" stroke="#000"
+      stroke-opacity="0.03" stroke-width="${strokeWidth}" stroke-linejoin="round"/>`,
+  );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg"
       width="${PAPER_WIDTH + 2 * MARGIN}" height="${paperHeight + 2 * MARGIN}">
-    <filter id="shadow"><feGaussianBlur stdDeviation="14"/></filter>
     <linearGradient id="paper" x2="1" y2="1">
       <stop stop-color="#FFFFFF"/><stop offset="1" stop-color="#F3F1EA"/>
     </linearGradient>
     <rect width="100%" height="100%" fill="#8E8578"/>
     <g transform="translate(${MARGIN} ${MARGIN}) rotate(${angle} ${PAPER_WIDTH / 2} ${paperHeight / 2})"
         font-family="DejaVu Sans Mono, Menlo, monospace" font-size="${FONT_SIZE}" fill="#262522">
-      <rect y="12" ${paperSize} opacity="0.45" filter="url(#shadow)"/>
+      ${shadowLayers.join('')}
       <rect ${paperSize} fill="url(#paper)"/>
       ${rows.join('')}
     </g>
