@@ -6,7 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 
-interface Props extends Pick<PressableProps, 'flexGrow' | 'flexBasis' | 'alignSelf' | 'disabled'> {
+interface Props extends Pick<
+  PressableProps,
+  'flexGrow' | 'paddingHorizontal' | 'alignSelf' | 'disabled'
+> {
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'outlined' | 'plain';

@@ -1,7 +1,7 @@
-import { Text } from '@tamagui/core';
 import { use, type ReactElement } from 'react';
 import { toTextMetrics } from '../theme/metrics';
 import { HeadingFontLoadedContext } from '../theme/ThemeProvider';
+import { Text } from './Text';
 
 const METRICS = {
   display: toTextMetrics(44, 52),
@@ -26,9 +26,7 @@ export function Heading({ size = 'title', level, ...textProps }: Props): ReactEl
       aria-level={level}
       fontFamily={isFontLoaded ? 'heading' : 'body'}
       {...METRICS[size]}
-      color="color"
-      flexShrink={1}
-      minWidth={0}
+
       {...textProps}
     />
   );

@@ -54,7 +54,11 @@ export function ListRow({
             </Text>
           ) : null}
         </Column>
-        {trailing}
+        {trailing ? (
+          <Column alignItems="flex-end" gap={2} marginLeft="auto" maxWidth="100%">
+            {trailing}
+          </Column>
+        ) : null}
         {children}
       </Row>
     </>

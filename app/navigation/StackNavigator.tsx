@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Column, Row } from '../components/Stack';
@@ -12,6 +12,7 @@ import { ReviewScreen } from '../tabs/approvals/ReviewScreen';
 import { EditExpenseScreen, NewExpenseScreen } from '../tabs/expenses/ExpenseEditorScreens';
 import { PushDelivery } from '../tabs/push/PushDelivery';
 import { TripEditorScreen } from '../tabs/trips/TripEditorScreen';
+import { getActiveTab } from './getActiveTab';
 import { ItemScreen } from './ItemScreen';
 import { OfflineBanner } from './OfflineBanner';
 import type { StackParamList } from './routes';
@@ -26,17 +27,11 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({
-        children,
-        navigation,
-        state: {
-          routes: [tabsRoute],
-        },
-      }) => (
+      layout={({ children, navigation, state }) => (
         <Row flex={1} minHeight={0} alignItems="stretch">
-          {isWide && tabsRoute && (
+          {isWide && (
             <SideRail
-              activeTab={getFocusedRouteNameFromRoute(tabsRoute) ?? 'Trips'}
+              activeTab={getActiveTab(state)}
               onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
             />
           )}

@@ -17,7 +17,9 @@ const headingFontFamily = Platform.select({
 
 export const tamaguiConfig = createTamagui({
   tokens: { space: SPACE, radius: RADIUS, size: {}, zIndex: {}, color: {} },
-  themes: { light: lightColors, dark: darkColors },
+  // `onDark` is for content on a surface that is dark in both schemes. A nested `dark` theme would
+  // not do: Tamagui drops it when the system switches from dark to light.
+  themes: { light: lightColors, dark: darkColors, onDark: darkColors },
   fonts: {
     body: createFont({ family: BODY_FONT_FAMILY, size: { md: 15 } }),
     heading: createFont({ family: headingFontFamily, size: { md: 24 } }),

@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { Column } from '../../components/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../messages/joinDetails';
 import { ROLE_STYLES } from './roleStyles';
@@ -33,13 +32,9 @@ export const UserRow = memo(function UserRow({ user, reviewers }: Props): ReactE
       leading={<Avatar name={user.full_name} />}
       title={user.full_name}
       subtitle={joinDetails(user.department, user.email)}
-      trailing={
-        <Column alignItems="flex-end" gap={2} maxWidth="100%">
-          {listBadges({ user, reviewers }).map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Column>
-      }
+      trailing={listBadges({ user, reviewers }).map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
       onPress={() => navigation.navigate('User', { id: user.id })}
     />
   );

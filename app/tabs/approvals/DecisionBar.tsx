@@ -72,6 +72,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
               variant="outlined"
               isDestructive
               flexGrow={1}
+              paddingHorizontal="md"
               {...buttonProps}
               onPress={() => setSheetDecision('reject')}
             />
@@ -79,13 +80,15 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
               label="Return"
               variant="outlined"
               flexGrow={1}
+              paddingHorizontal="md"
               {...buttonProps}
               onPress={() => setSheetDecision('return')}
             />
             <Button
               label="Approve"
               icon="checkmark"
-              flexGrow={20}
+              flexGrow={5}
+              paddingHorizontal="md"
               disabled={!isOnline}
               isLocked={!isSettled}
               isBusy={approval.isPending}

@@ -4,7 +4,7 @@ import { Badge, type BadgeProps } from '../../components/Badge';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCurrentUser, useToday } from '../../data/hooks/session';
 import { formatDay, formatElapsedTime } from '../../messages/formatInstants';
@@ -54,7 +54,7 @@ export const QueueRow = memo(function QueueRow({ item, isSelected, onOpen }: Pro
             : joinDetails(item.category_name, item.merchant)
         }
         trailing={
-          <Column alignItems="flex-end" gap={2} maxWidth="100%">
+          <>
             <Text strong tabular>
               {formatItemAmount(item)}
             </Text>
@@ -63,7 +63,7 @@ export const QueueRow = memo(function QueueRow({ item, isSelected, onOpen }: Pro
                 ? formatElapsedTime(item.submitted_at ?? item.updated_at)
                 : formatDay(item.decided_at, today)}
             </Text>
-          </Column>
+          </>
         }
         onPress={() => onOpen(item)}
       >

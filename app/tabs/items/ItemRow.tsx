@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useDraftState } from '../../data/hooks/drafts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -55,14 +55,14 @@ export function ItemRow({ item, icon, title, subtitle, warning, onOpen }: Props)
       title={title}
       subtitle={subtitle}
       trailing={
-        <Column alignItems="flex-end" gap={2} maxWidth="100%">
+        <>
           {amountText !== undefined && (
             <Text strong tabular>
               {amountText}
             </Text>
           )}
           <Badge {...STATUS_STYLES[item.status]} />
-        </Column>
+        </>
       }
       onPress={() => {
         onOpen?.();

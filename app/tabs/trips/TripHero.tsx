@@ -7,7 +7,6 @@ import { Pressable } from '../../components/Pressable';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToday } from '../../data/hooks/session';
-import { useScaledLength } from '../../hooks/useScaledLength';
 import { joinDetails } from '../../messages/joinDetails';
 import { Stamp } from './Stamp';
 
@@ -22,12 +21,11 @@ interface Props extends PropsWithChildren {
 /** The dark card that heads a trip. Its content uses the dark theme in both colour schemes. */
 export function TripHero({ trip, overline, onPress, children }: Props): ReactElement {
   const today = useToday();
-  const minTextWidth = useScaledLength(140);
   const numberOfLines = onPress ? 1 : undefined;
   const summary = (
     <>
       <Row alignItems="flex-end" flexWrap="wrap-reverse" gap="sm">
-        <Column flexGrow={1} flexShrink={1} flexBasis={minTextWidth}>
+        <Column flexGrow={1} flexShrink={1}>
           {overline !== undefined && (
             <Text variant="caption" muted>
               {overline}
@@ -46,7 +44,7 @@ export function TripHero({ trip, overline, onPress, children }: Props): ReactEle
   );
   return (
     <Column padding={18} borderRadius="card" backgroundColor="hero">
-      <Theme name="dark">
+      <Theme name="onDark">
         <Column gap="md">
           {onPress ? (
             <Pressable borderRadius={4} onPress={onPress}>
