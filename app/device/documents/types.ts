@@ -47,7 +47,7 @@ export interface CameraRequest {
   userId: string;
   expenseId: string;
   /** Awaited before a camera opens that may cause the system to kill the app. */
-  saveDraft(): Promise<void>;
+  saveDraft: () => Promise<void>;
 }
 
 export interface RecoveredPhoto {

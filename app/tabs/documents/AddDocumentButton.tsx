@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { Pressable, type PressableProps } from '../../components/Pressable';
 import { Text } from '../../components/Text';
-import { THUMBNAIL_HEIGHT } from './Thumbnail';
+import { useScaledLength } from '../../hooks/useScaledLength';
+import { THUMBNAIL_HEIGHT, THUMBNAIL_WIDTH } from './Thumbnail';
 
 interface Props extends Pick<PressableProps, 'ref'> {
   isFull: boolean;
@@ -23,12 +24,12 @@ export function AddDocumentButton({ isFull, errorId, onPress, ref }: Props): Rea
       aria-disabled={isFull}
       aria-describedby={errorId}
       flexGrow={1}
-      flexBasis={120}
+      flexBasis={useScaledLength(THUMBNAIL_WIDTH)}
       minHeight={THUMBNAIL_HEIGHT}
       alignItems="center"
       justifyContent="center"
       gap="xs"
-      padding="sm"
+      paddingVertical="sm"
       borderRadius="control"
       borderStyle="dashed"
       borderWidth={errorId ? 2 : 1}

@@ -17,7 +17,7 @@ export function DocumentPager({ attachments, index, onSelect }: Props): ReactEle
   const selectOffset = (offset: number): void =>
     onSelect(attachments.at((index + offset) % attachments.length)?.id);
   return (
-    <Row>
+    <Row gap="xs">
       <IconButton icon="chevron-back" label="Previous document" onPress={() => selectOffset(-1)} />
       <Text role="status" variant="caption" strong tabular>
         {`Document ${index + 1} of ${attachments.length}`}

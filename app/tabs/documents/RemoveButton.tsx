@@ -51,7 +51,7 @@ export function RemoveButton({ number, onRemove }: Props): ReactElement {
         </Column>
       </Pressable>
       {isConfirming && (
-        <Sheet title="Remove this document?" onClose={closeSheet}>
+        <Sheet title={`Remove document ${number}?`} onClose={closeSheet}>
           <Text muted>It will be deleted from this expense.</Text>
           <ButtonRow>
             <Button label="Keep" variant="outlined" onPress={closeSheet} />

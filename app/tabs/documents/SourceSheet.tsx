@@ -73,7 +73,7 @@ export function SourceSheet({ cameraRequest, onPicked, onClose }: Props): ReactE
             paddingVertical="xl"
             paddingHorizontal="sm"
             borderRadius="control"
-            backgroundColor="background hover:surface-muted"
+            backgroundColor="surface-muted hover:divider"
             onPress={() => void openPicker(source)}
           >
             <Icon name={source.icon} size={28} />

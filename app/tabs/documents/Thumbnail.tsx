@@ -11,10 +11,11 @@ import { DocumentLoading } from './DocumentLoading';
 import { UploadStatus } from './UploadStatus';
 import { useDocumentFile } from './useDocumentFile';
 
+export const THUMBNAIL_WIDTH = 83;
 export const THUMBNAIL_HEIGHT = 100;
 
 export const ThumbnailTile = styled(View, {
-  width: 83,
+  width: THUMBNAIL_WIDTH,
   height: THUMBNAIL_HEIGHT,
   borderRadius: 'control',
   backgroundColor: 'surface-muted',

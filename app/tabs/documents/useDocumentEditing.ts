@@ -1,5 +1,6 @@
 import { MAX_ATTACHMENT_COUNT } from '@waystamp/domain/limits';
 import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { useCommands } from '../../data/hooks/session';
 import type { PickedFile } from '../../device/documents/types';
@@ -27,13 +28,15 @@ export function useDocumentEditing({
   saveDraft,
 }: Options): DocumentEditing {
   const commands = useCommands();
-  const [preparingCount, setPreparingCount] = useState(0);
+  // A store, like the attachments, so that a placeholder goes in the frame its thumbnail appears.
+  const [preparingCountStore] = useState(() => createStore<number>(() => 0));
+  const preparingCount = useStore(preparingCountStore);
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
   const freeSlotCount = MAX_ATTACHMENT_COUNT - attachmentCount - preparingCount;
 
   function addFiles(files: PickedFile[], replacedId?: string): Promise<void> {
     setErrorMessages([]);
-    setPreparingCount((count) => count + files.length);
+    preparingCountStore.setState((count) => count + files.length);
     let isFirstDocument = true;
     return attachFiles(files, {
       freeSlotCount: freeSlotCount + (replacedId ? 1 : 0),
@@ -47,7 +50,7 @@ export function useDocumentEditing({
         await commands.addAttachment(expenseId, document);
       },
       onSettled(refusalMessage) {
-        setPreparingCount((count) => count - 1);
+        preparingCountStore.setState((count) => count - 1);
         if (refusalMessage) setErrorMessages((messages) => [...messages, refusalMessage]);
       },
     });

@@ -7,7 +7,7 @@ import type { Size } from '../../../device/documents/types';
 import { DocumentLoading } from '../DocumentLoading';
 import { PdfPageCanvas } from './PdfPageCanvas';
 import type { DocumentViewProps, PdfViewProps } from './types';
-import { fitInside } from './zoom';
+import { fitInside, PREVIEW_MARGIN } from './zoom';
 import { ZoomArea } from './ZoomArea.web';
 
 export const IS_PDF_ZOOM_CONTROLLED = true;
@@ -20,8 +20,8 @@ function getPages(pdf: PDFDocumentProxy): Promise<PDFPageProxy[]> {
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
 }
 
-function fitPage(page: PDFPageProxy, bounds: Size): Size {
-  return fitInside(page.getViewport({ scale: 1 }), bounds);
+function getPageSize(page: PDFPageProxy): Size {
+  return page.getViewport({ scale: 1 });
 }
 
 function usePdfPages({ file: { bytes }, onProblem }: DocumentViewProps): PDFPageProxy[] {
@@ -54,10 +54,7 @@ export function PdfPreview(props: DocumentViewProps): ReactElement {
   const [firstPage] = pages;
   if (!firstPage) return <DocumentLoading />;
 
-  const size = fitPage(firstPage, {
-    width: props.viewport.width - 2 * PAGE_MARGIN,
-    height: props.viewport.height - 2 * PAGE_MARGIN,
-  });
+  const size = fitInside(getPageSize(firstPage), props.viewport, PREVIEW_MARGIN);
   return (
     <div
       role="img"
@@ -82,7 +79,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
   if (pageCount === 0) return <DocumentLoading />;
 
   const width = Math.min(MAX_PAGE_WIDTH, viewport.width - 2 * PAGE_MARGIN);
-  const pageHeights = pages.map((page) => fitPage(page, { width, height: Infinity }).height);
+  const pageHeights = pages.map(getPageSize).map((size) => (width * size.height) / size.width);
   const height = pageHeights.reduce(
     (sum, pageHeight) => sum + pageHeight + PAGE_MARGIN,
     PAGE_MARGIN,

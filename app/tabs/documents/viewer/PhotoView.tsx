@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import type { Size } from '../../../device/documents/types';
 import type { DocumentViewProps } from './types';
-import { fitInside, type ZoomProps } from './zoom';
+import { fitInside, PREVIEW_MARGIN, type ZoomProps } from './zoom';
 import { ZoomArea } from './ZoomArea';
 
 interface PhotoViewProps extends DocumentViewProps, ZoomProps {
@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: 'white',
   },
+  preview: { margin: 'auto', borderRadius: 6 },
   fill: { width: '100%', height: '100%' },
 });
 
@@ -41,8 +42,13 @@ export function PhotoPreview(props: DocumentViewProps): ReactElement | null {
   const size = usePhotoSize(props);
   if (!size) return null;
   return (
-    <View style={[styles.paper, fitInside(size, props.viewport), { margin: 'auto' }]}>
-      <Image aria-label={PHOTO_LABEL} source={{ uri: props.file.uri }} style={styles.fill} />
+    <View style={[styles.paper, styles.preview, fitInside(size, props.viewport, PREVIEW_MARGIN)]}>
+      <Image
+        alt={PHOTO_LABEL}
+        aria-label={PHOTO_LABEL}
+        source={{ uri: props.file.uri }}
+        style={styles.fill}
+      />
     </View>
   );
 }

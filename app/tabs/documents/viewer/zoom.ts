@@ -6,6 +6,8 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 2.5;
 
+export const PREVIEW_MARGIN = 10;
+
 export interface Point {
   x: number;
   y: number;
@@ -31,8 +33,11 @@ export function getDoubleTapZoom(zoom: number): number {
   return zoom > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM;
 }
 
-/** Returns the largest size with the proportions of `size` that fits inside `bounds`. */
-export function fitInside(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+/** Scales `size`, keeping its proportions, to fit inside `bounds` less `margin`. */
+export function fitInside(size: Size, bounds: Size, margin = 0): Size {
+  const scale = Math.min(
+    (bounds.width - 2 * margin) / size.width,
+    (bounds.height - 2 * margin) / size.height,
+  );
   return { width: size.width * scale, height: size.height * scale };
 }
