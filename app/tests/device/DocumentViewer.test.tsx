@@ -17,6 +17,7 @@ import {
   useDataStore,
 } from './support/dataHooks';
 import { listFiles } from './support/deviceFiles';
+import './support/loadLazyComponents';
 
 jest.mock('react-native-pdf-renderer', () => {
   const { View } = jest.requireActual('react-native');

@@ -18,6 +18,7 @@ import {
   useDataStore,
 } from './support/dataHooks';
 import { selectFiles, writePickerCopy } from './support/deviceFiles';
+import './support/loadLazyComponents';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker');
@@ -43,7 +44,7 @@ async function createPhotoResult(...names) {
 }
 
 function waitForPreparation() {
-  return waitFor(() => expect(screen.queryAllByLabelText('Preparing document')).toHaveLength(0), {
+  return waitFor(() => expect(screen.queryAllByLabelText('Preparing document').length).toBe(0), {
     timeout: 10_000,
   });
 }

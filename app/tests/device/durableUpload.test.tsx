@@ -12,6 +12,7 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { buildExpenseContent, buildUser } from '../data/support/records';
 import { createMemoryBackend, MemoryServer } from '../support/memoryBackend';
 import { emptyDirectory, moveDocumentDirectory, selectFiles } from './support/deviceFiles';
+import './support/loadLazyComponents';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
