@@ -136,6 +136,10 @@ export class Environment {
 
   async close(): Promise<void> {
     for (const device of this.devices) device.kill();
+    // A transaction in progress would reopen its connection, and keep the process alive.
+    for (const { network } of this.devices) {
+      await waitUntil(() => expect(network.pendingRequestCount).toBe(0));
+    }
     await Promise.all(this.connections.map(({ auth }) => deleteApp(auth.app)));
     await this.firestore.terminate();
     await adminApp.deleteApp(this.serverApp);
