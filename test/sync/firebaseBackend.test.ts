@@ -75,3 +75,13 @@ test('a profile change passes the rules', async () => {
     { phone: '+49 30 5550 1234', push_enabled: false },
   ]);
 });
+
+test('a write that the rules refuse fails as forbidden', async () => {
+  const { backend } = (await environment.startDevice(user)).services;
+
+  await expect(
+    backend.updateRecords('users', [user.id], { role: 'approver' }),
+  ).rejects.toMatchObject({
+    failure: { reason: 'forbidden' },
+  });
+});

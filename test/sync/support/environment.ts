@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import type { Category, Role, User } from '@waystamp/domain/records';
 import { callables } from '@waystamp/functions/src/callables';
 import { createOrganization } from '@waystamp/functions/src/people/createOrganization';
@@ -18,7 +21,7 @@ import { createFirebaseBackend } from '../../../app/data/firebase/firebaseBacken
 import { TestDevice } from '../../../app/tests/data/support/testDevice';
 import { MemoryServer } from '../../../app/tests/support/memoryBackend';
 
-const projectId = process.env.GCLOUD_PROJECT;
+const RULES_PATH = path.join(__dirname, '../../../firestore.rules');
 const callerAddress = '127.0.0.1';
 
 // The SDK logs each refused or contended request, and these tests cause many on purpose.
@@ -37,7 +40,7 @@ export async function waitUntil(assert: () => unknown, timeoutMs = 30_000): Prom
   }
 }
 
-/** A new organization on the emulators, with the real handlers running in this process. */
+/** A new project and organization on the emulators, with the real handlers running in this process. */
 export class Environment {
   admin: User;
   categories: Category[];
@@ -45,7 +48,9 @@ export class Environment {
   readonly connections: FirebaseConnection[] = [];
   /** Only its MediaStore and files are used. */
   readonly media = new MemoryServer();
-  private readonly serverApp = adminApp.initializeApp({ projectId }, randomUUID());
+  /** The emulator's cost of a write grows with the documents and listeners of its project. */
+  private readonly projectId = `demo-sync-${randomUUID()}`;
+  private readonly serverApp = adminApp.initializeApp({ projectId: this.projectId }, randomUUID());
   private readonly mailSubjects = new Map<string, string>();
   private readonly hashKey = randomUUID();
   readonly firestore = adminFirestore.getFirestore(this.serverApp);
@@ -60,6 +65,11 @@ export class Environment {
 
   static async create(): Promise<Environment> {
     const environment = new Environment();
+    const rulesEnvironment = await initializeTestEnvironment({
+      projectId: environment.projectId,
+      firestore: { rules: await readFile(RULES_PATH, 'utf8') },
+    });
+    await rulesEnvironment.cleanup();
     const { admin, categories } = await createOrganization(environment.dependencies, {
       name: 'Sync test',
       defaultCurrency: 'EUR',
@@ -90,7 +100,7 @@ export class Environment {
   }
 
   private createBackend(): Backend {
-    const app = initializeApp({ projectId, apiKey: 'emulator' }, randomUUID());
+    const app = initializeApp({ projectId: this.projectId, apiKey: 'emulator' }, randomUUID());
     const connection = {
       auth: getAuth(app),
       firestore: getFirestore(app),
