@@ -52,6 +52,8 @@ function buildFirebaseConfig({ host, ports }: Addresses, functionsSource: string
       eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
       tasks: { host: LOOPBACK_HOST, port: ports.tasks },
       ui: { enabled: false },
+      // The sync tests create projects of their own.
+      singleProjectMode: false,
     },
   };
 }
