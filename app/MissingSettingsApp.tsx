@@ -9,6 +9,7 @@ export function MissingSettingsApp(): ReactElement {
     <AppProviders>
       <EmptyState
         icon="construct-outline"
+        headingLevel={1}
         title="Waystamp is not set up"
         message="Build it again with these settings:"
       >

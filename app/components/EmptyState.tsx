@@ -9,16 +9,24 @@ interface Props {
   icon: IconName;
   title: string;
   message: string;
+  /** 1 when the state is the whole page. */
+  headingLevel?: 1 | 2;
   /** The button for the next step. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  headingLevel = 2,
+  children,
+}: Props): ReactElement {
   return (
     <Column alignItems="center" gap="lg" paddingVertical={72} paddingHorizontal="lg">
       <Logo icon={icon} />
       <Column gap="sm" width="100%" maxWidth={300}>
-        <Heading size="section" level={2} textAlign="center">
+        <Heading size="section" level={headingLevel} textAlign="center">
           {title}
         </Heading>
         <Text muted textAlign="center">

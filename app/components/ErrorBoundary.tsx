@@ -21,9 +21,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Column role="alert" flex={1} justifyContent="center">
+      <Column role="main" flex={1} justifyContent="center">
         <EmptyState
           icon="alert-outline"
+          headingLevel={1}
           title="Something went wrong"
           message="Your drafts and documents are kept on this device."
         >

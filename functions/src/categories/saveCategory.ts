@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Category } from '@waystamp/domain/records';
 import { isSameName } from '@waystamp/domain/text';
-import { getReference, runTransaction, type TransactionScope } from '../database/documents';
-import { buildQuery, readQuery } from '../database/queries';
+import { FieldValue } from 'firebase-admin/firestore';
+import {
+  getReference,
+  readDocuments,
+  runTransaction,
+  type TransactionScope,
+} from '../database/documents';
+import { buildQuery, toRecords } from '../database/queries';
 import { defineCallable } from '../defineCallable';
 import { FailureError } from '../FailureError';
 import { enqueueJob } from '../propagation/enqueueJob';
@@ -13,16 +19,18 @@ async function writeCategory(scope: TransactionScope, category: Category): Promi
   const { firestore, transaction } = scope;
   const { id, org_id, name } = category;
   const reference = getReference(firestore, 'categories', id);
-  const previous = (await transaction.get(reference)).data();
+  const organizationReference = getReference(firestore, 'organizations', org_id);
+  const [previous] = await readDocuments(transaction, [reference, organizationReference]);
   if (previous && previous.org_id !== org_id) throw new FailureError({ reason: 'not_found' });
 
-  const query = buildQuery(firestore, 'categoriesByOrganization', { org_id });
-  const categories = await readQuery(transaction, query);
-  if (categories.some((other) => other.id !== id && isSameName(other.name, name))) {
+  // The query takes no locks: a concurrent change conflicts on the organization's document.
+  const { docs } = await buildQuery(firestore, 'categoriesByOrganization', { org_id }).get();
+  if (toRecords(docs).some((other) => other.id !== id && isSameName(other.name, name))) {
     throw new FailureError({ reason: 'category_name_taken' });
   }
 
   transaction.set(reference, category);
+  transaction.update(organizationReference, { category_revision: FieldValue.increment(1) });
   if (previous && previous.name !== name) {
     enqueueJob(scope, { id: randomUUID(), subject_type: 'category', subject_id: id });
   }

@@ -38,6 +38,10 @@ export function toRecords<Data>(snapshots: readonly QueryDocumentSnapshot<Data>[
   return snapshots.map((snapshot) => snapshot.data());
 }
 
+/**
+ * A query locks a range, and on the emulator its whole collection, so two transactions that query
+ * and then write one collection deadlock. Frequent operations lock a single document instead.
+ */
 export async function readQuery<Data>(
   transaction: Transaction,
   query: Query<Data>,

@@ -9,6 +9,8 @@ export interface Organization {
   name: string;
   default_currency: string;
   format_version: number;
+  /** Each category change adds 1, which serializes the checks for a unique name. */
+  category_revision: number;
   created_at: Instant;
 }
 
@@ -19,6 +21,19 @@ export interface Department {
   name: string;
   /** The active approvers and administrators whose scope holds the department. */
   reviewer_ids: string[];
+}
+
+/** Keeps an address unique across organizations. Its id derives from the address. */
+export interface EmailReservation {
+  id: string;
+  user_id: string;
+}
+
+/** Lets a submission find one owner's expenses of one date without a query. Its id derives from both. */
+export interface ExpenseDay {
+  id: string;
+  owner_id: string;
+  expense_ids: string[];
 }
 
 export interface SignInChallenge {
@@ -89,6 +104,8 @@ export interface LastReminder {
 export interface ServerCollections {
   organizations: Organization;
   departments: Department;
+  emailReservations: EmailReservation;
+  expenseDays: ExpenseDay;
   signInChallenges: SignInChallenge;
   accountCounters: AccountCounters;
   callerCounters: CallerCounters;

@@ -39,6 +39,7 @@ function buildOrganization(input: OrganizationInput, now: number): Organization 
     name,
     default_currency: currency,
     format_version: FIRESTORE_FORMAT_VERSION,
+    category_revision: 1,
     created_at: now,
   };
 }

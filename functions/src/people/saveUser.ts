@@ -4,12 +4,13 @@ import type { Instant, User } from '@waystamp/domain/records';
 import { canReview } from '@waystamp/domain/routing';
 import type { UserFields } from '@waystamp/domain/schemas';
 import { getReference, type TransactionScope } from '../database/documents';
-import { buildQuery, readQuery } from '../database/queries';
+import { readQuery } from '../database/queries';
 import type { Organization, SignInChallenge } from '../database/serverRecords';
 import { FailureError } from '../FailureError';
 import { enqueueJob } from '../propagation/enqueueJob';
 import { buildChallengesQuery } from '../signIn/challenges';
 import { resolveDepartments } from './departments';
+import { getReservationReference, reserveEmail } from './emailReservations';
 import { readActiveAdmins, readApprover } from './readUsers';
 
 interface UserChange {
@@ -59,8 +60,8 @@ async function checkEmailChange(
 ): Promise<SignInChallenge[]> {
   if (previous?.email === email) return [];
   if (previous?.first_signed_in_at) throw new FailureError({ reason: 'email_locked' });
-  const holders = await readQuery(transaction, buildQuery(firestore, 'usersByEmail', { email }));
-  if (holders.length > 0) throw new FailureError({ reason: 'email_taken' });
+  const reservation = await transaction.get(getReservationReference(firestore, email));
+  if (reservation.exists) throw new FailureError({ reason: 'email_taken' });
   return previous ? readQuery(transaction, buildChallengesQuery(firestore, id)) : [];
 }
 
@@ -123,6 +124,7 @@ export async function saveUser(scope: TransactionScope, change: UserChange): Pro
     session_version: next.session_version + (endsSessions(change) ? 1 : 0),
   };
   transaction.set(getReference(firestore, 'users', user.id), user);
+  reserveEmail(scope, user, previous?.email);
   for (const department of changedDepartments) {
     transaction.set(getReference(firestore, 'departments', department.id), department);
   }

@@ -6,6 +6,7 @@ import { getItemReference, getReference, type TransactionScope } from '../databa
 import { buildQuery } from '../database/queries';
 import { writeNotifications } from '../notifications/notifications';
 import { buildTransitionNotifications } from '../notifications/transitionNotifications';
+import { addToExpenseDay } from './expenseDays';
 import { prepareSubmission } from './prepareSubmission';
 import { toRouteFields } from './routes';
 import type { TransitionContext } from './transitionContext';
@@ -22,9 +23,11 @@ async function updateTripSummaries(
   { firestore, transaction }: TransactionScope,
   trip: Trip,
 ): Promise<void> {
-  const { docs } = await transaction.get(
-    buildQuery(firestore, 'expensesByTrip', { owner_id: trip.owner_id, trip_id: trip.id }),
-  );
+  // The query takes no locks: every expense transition writes the trip, which this one holds.
+  const { docs } = await buildQuery(firestore, 'expensesByTrip', {
+    owner_id: trip.owner_id,
+    trip_id: trip.id,
+  }).get();
   for (const snapshot of docs) {
     if (snapshot.data().trip_summary === null) continue;
     transaction.update(snapshot.ref, { trip_summary: summarizeTrip(trip) });
@@ -57,10 +60,11 @@ export async function applyTransition(
     timeline: [...item.timeline, entry],
   };
 
-  // This comes first, because it reads and a transaction cannot read after a write.
   if (nextItem.item_type === 'trip' && nextItem.status === 'cancelled') {
     await updateTripSummaries(scope, nextItem);
   }
+  if (nextItem.item_type === 'expense' && input.action === 'submit')
+    addToExpenseDay(scope, nextItem);
   if (item.item_type === 'expense' && parentTrip) {
     transaction.update(getReference(firestore, 'travelRequests', parentTrip.id), {
       spend: applyStatusChange(parentTrip.spend, item, nextItem.status),

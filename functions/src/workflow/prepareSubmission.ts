@@ -11,6 +11,7 @@ import {
 import { getReference, readDocuments, type TransactionScope } from '../database/documents';
 import { buildQuery, readQuery } from '../database/queries';
 import { FailureError } from '../FailureError';
+import { readSameDayExpenses } from './expenseDays';
 import type { TransitionContext } from './transitionContext';
 
 function assertNoErrors(fieldErrors: FieldErrors): void {
@@ -29,11 +30,12 @@ function prepareTrip(draft: Trip, { today }: TransitionContext): Trip {
 }
 
 async function prepareExpense(
-  { firestore, transaction }: TransactionScope,
+  scope: TransactionScope,
   draft: Expense,
   { parentTrip }: TransitionContext,
 ): Promise<Expense> {
-  const { id, org_id, owner_id, category_id, spent_on } = draft;
+  const { firestore, transaction } = scope;
+  const { id, org_id, owner_id, category_id } = draft;
   const [[storedCategory], attachments, sameDayExpenses] = await Promise.all([
     readDocuments(transaction, [
       category_id === null ? null : getReference(firestore, 'categories', category_id),
@@ -42,9 +44,7 @@ async function prepareExpense(
       transaction,
       buildQuery(firestore, 'attachmentsByExpense', { owner_id, expense_id: id }),
     ),
-    spent_on === null
-      ? []
-      : readQuery(transaction, buildQuery(firestore, 'expensesByDate', { owner_id, spent_on })),
+    readSameDayExpenses(scope, draft),
   ]);
   const category = storedCategory?.org_id === org_id ? storedCategory : undefined;
 

@@ -41,6 +41,15 @@ describe('with a daily limit of 15', () => {
     expect(expenses.filter(({ over_limit }) => over_limit)).toHaveLength(1);
   });
 
+  test('one of 10 and 6 that are submitted at once on two trips is flagged', async () => {
+    const otherTrip = await addTrip(team, 'approved');
+    const expenses = await Promise.all([
+      submitExpense({ amount: 10 }),
+      addExpense(team, otherTrip, 'submitted', { amount: 6 }),
+    ]);
+    expect(expenses.filter(({ over_limit }) => over_limit)).toHaveLength(1);
+  });
+
   test.each([
     ['another currency', 'submitted', { currency: 'USD' }],
     ['another day', 'submitted', { spent_on: '2027-03-12' }],

@@ -20,7 +20,7 @@ export const approvedTrip = buildTrip(employee, {
   status: 'approved',
   start_date: getFutureDate(-1),
 });
-export const pendingExpense = buildExpense(employee, {
+const pendingExpense = buildExpense(employee, {
   status: 'submitted',
   submitted_at: Date.now(),
   owner_name: employee.full_name,
@@ -30,6 +30,9 @@ export const pendingExpense = buildExpense(employee, {
   trip_id: approvedTrip.id,
   trip_summary: summarizeTrip(approvedTrip),
 });
+
+// React Native loads components lazily, so with a cold cache a test includes their transformation.
+jest.setTimeout(120_000);
 
 beforeEach(async () => {
   jest.useFakeTimers();

@@ -24,7 +24,6 @@ export const serverQueries = {
   expensesByOrganizationAndStatus: { collection: 'expenses', ...byOrganizationAndStatus },
   expensesSubmittedBefore: { collection: 'expenses', ...submittedBefore },
   expensesByStatuses: { collection: 'expenses', where: { status: 'in' } },
-  expensesByDate: { collection: 'expenses', where: { owner_id: '==', spent_on: '==' } },
   expensesByTrip: { collection: 'expenses', where: { owner_id: '==', trip_id: '==' } },
   expensesByCategory: { collection: 'expenses', where: { org_id: '==', category_id: '==' } },
 
