@@ -1,12 +1,7 @@
-import {
-  test as base,
-  expect,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from '@playwright/test';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createTestOrganization, type TestOrganization } from '@waystamp/dev/builders';
 import { createErrorLog } from './errorLog';
+import { trackListenerSessions } from './listenerSessions';
 import { signIn } from './signIn';
 
 /** `path` is the address to open, `/` by default. */
@@ -41,20 +36,24 @@ export const test = base.extend<Fixtures>({
 
   async context({ context, errorLog }, provide) {
     errorLog.watchContext(context);
+    const endListenerSessions = trackListenerSessions(context);
     await provide(context);
+    await context.close();
+    await endListenerSessions();
   },
 
   async openDevice({ browser, errorLog }, provide) {
-    const contexts: BrowserContext[] = [];
+    const cleanups: (() => Promise<unknown>)[] = [];
     await provide(async ({ path = '/', ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
+      const endListenerSessions = trackListenerSessions(context);
+      cleanups.push(() => context.close().then(endListenerSessions));
       errorLog.watchContext(context);
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
   },
 
   async openAs({ openDevice }, provide) {
