@@ -5,6 +5,8 @@ import manifest from './package.json';
 
 interface BuildOptions {
   outputDirectory: string;
+  /** The module that exports the functions. Defaults to the release's. */
+  entryPoint?: string;
   /** Rebuilds on each source change until `stop` is called. */
   watch?: boolean;
 }
@@ -30,6 +32,7 @@ const deployedManifest = {
 /** Writes a directory that installs and loads outside the repository. Other files in it stay. */
 export async function buildFunctions({
   outputDirectory,
+  entryPoint = `${manifest.name}/src/index.ts`,
   watch = false,
 }: BuildOptions): Promise<FunctionsBuild> {
   await mkdir(outputDirectory, { recursive: true });
@@ -38,7 +41,7 @@ export async function buildFunctions({
     `${JSON.stringify(deployedManifest, null, 2)}\n`,
   );
   const bundler = await context({
-    entryPoints: [`${manifest.name}/src/index.ts`],
+    entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, deployedManifest.main),
     bundle: true,
     platform: 'node',

@@ -1,5 +1,6 @@
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PROJECT_ID } from '@waystamp/dev/addresses';
 import { resolveFromRoot } from '../paths';
 import { runCommand } from '../processes/commands';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
@@ -9,12 +10,24 @@ interface ExportTarget {
   project: ExpoProject;
   platforms: string[];
   outputDirectory: string;
+  env?: Record<string, string>;
 }
 
-const EXPORT_TARGETS = {
+export const EXPORT_TARGETS = {
   web: { project: 'app', platforms: ['web'], outputDirectory: 'app/dist' },
   native: { project: 'app', platforms: ['ios', 'android'], outputDirectory: 'app/dist-native' },
   dev: { project: 'dev', platforms: ['web'], outputDirectory: 'dev/dist' },
+  // The release entry shows the sign-in form only if it has settings.
+  bench: {
+    project: 'app',
+    platforms: ['web'],
+    outputDirectory: 'app/.local/bench',
+    env: {
+      EXPO_PUBLIC_FIREBASE_API_KEY: PROJECT_ID,
+      EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
+      EXPO_PUBLIC_FIREBASE_APP_ID: PROJECT_ID,
+    },
+  },
 } satisfies Record<string, ExportTarget>;
 
 /** Moves the source maps out of an export, so that publishing it does not publish the source. */
@@ -30,7 +43,7 @@ async function moveSourceMaps(exportDirectory: string, mapDirectory: string): Pr
 
 /** Writes a production-mode export, and its source maps to `dist/source-maps/<targetName>`. */
 export async function exportProject(targetName: keyof typeof EXPORT_TARGETS): Promise<void> {
-  const { project, platforms, outputDirectory } = EXPORT_TARGETS[targetName];
+  const { project, platforms, outputDirectory, env }: ExportTarget = EXPORT_TARGETS[targetName];
   console.log(`Exporting ${outputDirectory} (${platforms.join(', ')})`);
   await copyPublicFiles(project);
   await runCommand({
@@ -40,7 +53,7 @@ export async function exportProject(targetName: keyof typeof EXPORT_TARGETS): Pr
       '--source-maps',
     ],
     cwd: resolveFromRoot(project),
-    env: EXPO_ENVIRONMENT,
+    env: { ...EXPO_ENVIRONMENT, ...env },
   });
   await moveSourceMaps(
     resolveFromRoot(outputDirectory),

@@ -12,6 +12,7 @@ interface EmulatorOptions {
   stackDirectory: string;
   /** Imported at start if it exists, and written on exit. */
   exportDirectory: string | undefined;
+  functionsEntryPoint: string | undefined;
   watch: boolean;
   onOutput?: (line: string) => void;
 }
@@ -22,11 +23,12 @@ async function writeTextFile(filePath: string, text: string): Promise<void> {
 }
 
 /** Builds the functions, writes their settings, and returns the directory that holds both. */
-async function prepareFunctions({ addresses, watch }: EmulatorOptions): Promise<string> {
+async function prepareFunctions(options: EmulatorOptions): Promise<string> {
+  const { addresses, functionsEntryPoint, watch } = options;
   // Not under .local: the emulator ignores changes to any path that has a dot-prefixed segment.
   const outputDirectory = resolveFromRoot('dist', `functions-${addresses.portOffset}`);
   addCleanup(() => rm(outputDirectory, { recursive: true, force: true }));
-  await buildFunctions({ outputDirectory, watch });
+  await buildFunctions({ outputDirectory, entryPoint: functionsEntryPoint, watch });
   // The emulator asks Secret Manager for any secret that this file lacks.
   await writeTextFile(
     path.join(outputDirectory, '.secret.local'),

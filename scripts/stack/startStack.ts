@@ -11,6 +11,8 @@ import { startHttpServer } from './startHttpServer';
 interface StackOptions {
   /** Keeps the database and the documents across restarts. Without it the stack starts empty. */
   dataDirectory?: string;
+  /** Replaces the release's entry point of the functions. */
+  functionsEntryPoint?: string;
   /** Rebuilds the functions when their source changes. The rules always reload. */
   watch?: boolean;
   onEmulatorOutput?: (line: string) => void;
@@ -59,6 +61,7 @@ export async function startStack(addresses: Addresses, options: StackOptions = {
       addresses,
       stackDirectory,
       exportDirectory: dataDirectory && getExportDirectory(dataDirectory),
+      functionsEntryPoint: options.functionsEntryPoint,
       watch,
       onOutput: options.onEmulatorOutput,
     }),

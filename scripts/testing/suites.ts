@@ -1,5 +1,6 @@
 import type { Addresses } from '@waystamp/dev/addresses';
 import { exportProject } from '../expo/exportProject';
+import { serveExport } from '../expo/serveExport';
 import { buildRelease } from '../release/buildRelease';
 import { isPortBusy } from '../stack/ports';
 import { getStackEnvironment } from '../stack/startStack';
@@ -7,7 +8,6 @@ import { warmCallables } from '../stack/warmCallables';
 import { acquireStack } from './acquireStack';
 import { findChromium } from './findChromium';
 import { runJest, runPlaywright, type TestCounts } from './runners';
-import { serveDevExport } from './serveDevExport';
 
 /** Jest projects that need a running stack. Apart from `release`, the others need nothing. */
 const EMULATOR_SUITES = ['functions', 'rules', 'sync', 'adapters'];
@@ -31,7 +31,7 @@ async function runBrowserSuite(
   // An app that is already served, as by `npm run dev`, is tested in place of the export.
   if (!(await isPortBusy(addresses.ports.app, addresses.host))) {
     await ensureBuilds('dev');
-    await serveDevExport(addresses);
+    await serveExport('dev', addresses.ports.app, addresses.host);
   }
   await warmCallables(addresses);
   const env = { ...getStackEnvironment(addresses), WAYSTAMP_CHROMIUM: chromiumPath };
