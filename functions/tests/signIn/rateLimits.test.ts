@@ -126,3 +126,8 @@ test.each([
 ])('the caller address of X-Forwarded-For %p is %p', (header, expected) => {
   expect(getCallerAddress(header)).toBe(expected);
 });
+
+test('the addresses of one IPv6 /64 count as one caller', () => {
+  const headers = ['2001:db8:0:1::1', '2001:DB8:0:1:ffff::2', '2001:db8:0:2::1'];
+  expect(new Set(headers.map(getCallerAddress)).size).toBe(2);
+});
