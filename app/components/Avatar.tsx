@@ -1,5 +1,6 @@
 import { Text } from '@tamagui/core';
 import type { ReactElement } from 'react';
+import { STRONG_FONT_WEIGHT } from '../theme/metrics';
 import { Column } from './Stack';
 
 interface Props {
@@ -30,7 +31,7 @@ export function Avatar({ name, isLarge = false }: Props): ReactElement {
       <Text
         fontFamily="body"
         fontSize={isLarge ? 18 : 14}
-        fontWeight="600"
+        fontWeight={STRONG_FONT_WEIGHT}
         allowFontScaling={false}
         color={isLarge ? 'color-inverse' : 'color'}
       >

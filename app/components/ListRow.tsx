@@ -44,7 +44,7 @@ export function ListRow({
     <>
       {leading}
       <Row flex={1} flexWrap="wrap" columnGap="sm" rowGap="xs">
-        <Column flexGrow={1} flexShrink={1} flexBasis={minTextWidth} gap={2}>
+        <Column flexGrow={1} maxWidth="100%" flexBasis={minTextWidth} gap={2}>
           <Text strong numberOfLines={numberOfLines}>
             {title}
           </Text>

@@ -19,5 +19,11 @@ export type PressableProps = GetProps<typeof PressableFrame> & { ref?: Ref<Tamag
 /** The base of every control: a 44-point target that shows presses and takes keyboard focus. */
 export function Pressable(props: PressableProps): ReactElement {
   // `accessible` makes the view one element for a phone's screen reader; the DOM rejects it.
-  return <PressableFrame {...(Platform.OS !== 'web' && { accessible: true })} {...props} />;
+  return (
+    <PressableFrame
+      aria-disabled={props.disabled}
+      {...(Platform.OS !== 'web' && { accessible: true })}
+      {...props}
+    />
+  );
 }

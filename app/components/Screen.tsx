@@ -1,8 +1,8 @@
 import { styled, View } from '@tamagui/core';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACE } from '../theme/metrics';
+import { ScrollArea } from './ScrollArea';
 import { Column } from './Stack';
 
 /** The centred, padded column that all of a screen's content aligns to. */
@@ -19,8 +19,9 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <Column flex={1} backgroundColor="background">
+    <Column flex={1} backgroundColor="background" paddingBottom={insets.bottom}>
       {header}
       <Column flex={1}>{children}</Column>
       {footer}
@@ -31,14 +32,15 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 /** Scrolling content. A tap on a control works at once while the keyboard is open. */
 export function ScreenContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollArea>
       <ContentColumn gap="md" paddingTop="xs" paddingBottom="xl">
         {children}
       </ContentColumn>
-    </ScrollView>
+    </ScrollArea>
   );
 }
 
+/** It extends its own background under the system bar, in place of the screen's padding. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -47,6 +49,7 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactElement {
       borderTopWidth={1}
       borderColor="divider"
       paddingTop="md"
+      marginBottom={-insets.bottom}
       paddingBottom={Math.max(insets.bottom, SPACE.lg)}
     >
       <ContentColumn gap="sm">{children}</ContentColumn>

@@ -14,13 +14,23 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
   /** Gives the sheet a fixed height for a child that scrolls itself, such as a virtualized list. */
   hasList?: boolean;
+  isHidden?: boolean;
+  /** iOS only: called once `isHidden` has taken effect, when another view can be presented. */
+  onHidden?: () => void;
 }
 
 const DIALOG_WIDTH = 480;
 const LIST_SHEET_HEIGHT = 620;
 
 /** A bottom sheet on phones and a dialog on wide screens. It is open while it is mounted. */
-export function Sheet({ title, onClose, hasList = false, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  hasList = false,
+  isHidden = false,
+  onHidden,
+  children,
+}: Props): ReactElement {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   useFocusReturn();
@@ -30,6 +40,8 @@ export function Sheet({ title, onClose, hasList = false, children }: Props): Rea
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      visible={!isHidden}
+      onDismiss={onHidden}
       onRequestClose={onClose}
     >
       <Column position="absolute" inset={0} backgroundColor="scrim" aria-hidden onPress={onClose} />
@@ -47,7 +59,7 @@ export function Sheet({ title, onClose, hasList = false, children }: Props): Rea
           }}
         >
           <Column
-            flexGrow={1}
+            flexGrow={hasList ? 1 : 0}
             flexShrink={1}
             overflow="hidden"
             backgroundColor="surface"
@@ -69,6 +81,7 @@ export function Sheet({ title, onClose, hasList = false, children }: Props): Rea
             ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
                 contentContainerStyle={styles.content}
               >
                 {children}
@@ -89,5 +102,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   centered: { justifyContent: 'center' },
+  // In Yoga, a growing child stretches an auto-height parent to the whole screen.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
 });

@@ -1,5 +1,5 @@
 import { styled, Text as TamaguiText } from '@tamagui/core';
-import { toTextMetrics } from '../theme/metrics';
+import { STRONG_FONT_WEIGHT, toTextMetrics } from '../theme/metrics';
 
 export const Text = styled(TamaguiText, {
   fontFamily: 'body',
@@ -14,7 +14,7 @@ export const Text = styled(TamaguiText, {
       caption: toTextMetrics(13, 18),
       label: toTextMetrics(12, 16),
     },
-    strong: { true: { fontWeight: '600' } },
+    strong: { true: { fontWeight: STRONG_FONT_WEIGHT } },
     muted: { true: { color: 'color-muted' } },
     tabular: { true: { fontVariant: ['tabular-nums'] } },
   } as const,

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACE } from '../theme/metrics';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { SlideIn } from './SlideIn';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -11,11 +11,11 @@ const TOAST_DURATION_MS = 2500;
 /** Clears the tab bar and the tallest screen footer. */
 const BOTTOM_OFFSET = 140;
 
-const useToastStore = create<{ toast?: { message: string } }>(() => ({}));
+const useToastStore = create<{ toast?: { message: string; icon: IconName } }>(() => ({}));
 
-/** Confirms a finished action. Errors stay beside their control instead. */
-export function showToast(message: string): void {
-  useToastStore.setState({ toast: { message } });
+/** Confirms a finished action. An error belongs beside its control, while that is on screen. */
+export function showToast(message: string, icon: IconName = 'checkmark-circle'): void {
+  useToastStore.setState({ toast: { message, icon } });
 }
 
 function hideToast(): void {
@@ -52,7 +52,7 @@ export function ToastHost(): ReactElement {
             borderRadius="card"
             backgroundColor="color"
           >
-            <Icon name="checkmark-circle" size={18} color="color-inverse" />
+            <Icon name={toast.icon} size={18} color="color-inverse" />
             <Text strong color="color-inverse" numberOfLines={2}>
               {toast.message}
             </Text>

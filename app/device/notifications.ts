@@ -30,17 +30,12 @@ async function readPermission(): Promise<Notifications.NotificationPermissionsSt
 export const deviceNotifications: DeviceNotifications = {
   hasPermission: async () => (await readPermission()).granted,
 
-  async requestPermissionOnce() {
-    const { status, granted } = await readPermission();
-    if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
-    return (await Notifications.requestPermissionsAsync()).granted;
-  },
-
-  async requestPermission() {
+  async requestPermission({ canOpenSettings }) {
+    // A fresh install on Android 13 reports the status `denied`, so only `canAskAgain` tells.
     const { granted, canAskAgain } = await readPermission();
     if (granted) return true;
     if (canAskAgain) return (await Notifications.requestPermissionsAsync()).granted;
-    await Linking.openSettings();
+    if (canOpenSettings) await Linking.openSettings();
     return false;
   },
 

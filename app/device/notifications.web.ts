@@ -6,7 +6,6 @@ const grantPermission = (): Promise<boolean> => Promise.resolve(true);
 
 export const deviceNotifications: DeviceNotifications = {
   hasPermission: grantPermission,
-  requestPermissionOnce: grantPermission,
   requestPermission: grantPermission,
   show: (message) => Promise.resolve(useNotificationBanner.setState({ message })),
   dismissAll: () => Promise.resolve(useNotificationBanner.setState({ message: undefined })),

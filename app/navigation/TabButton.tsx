@@ -9,7 +9,8 @@ export function TabButton({ tab, ...pressableProps }: PressableProps & { tab: Ta
   const countAttribute = Platform.OS === 'web' ? 'aria-description' : 'aria-valuetext';
   return (
     <Pressable
-      role="tab"
+      // iOS has no accessibility trait for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={tab.name}
       aria-selected={tab.isActive}
       {...(tab.badgeCount > 0 && { [countAttribute]: `${tab.badgeCount} waiting` })}

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { ItemType } from '@waystamp/domain/records';
+import type { QueueFilter } from '../data/cache/userQueries';
 
-export type QueueFilter = 'all' | ItemType | 'decided';
+export type { QueueFilter };
 
 export interface ItemReference {
   itemType: ItemType;

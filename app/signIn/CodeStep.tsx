@@ -18,6 +18,7 @@ import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { STRONG_FONT_WEIGHT } from '../theme/metrics';
 import { useCountdown } from './useCountdown';
 
 export type Challenge = CallableOutput<'requestSignInCode'> & { email: string; sentAt: number };
@@ -29,7 +30,7 @@ interface Props {
   onBack: () => void;
 }
 
-const codeStyle: TextStyle = { minHeight: 64, fontWeight: '600', textAlign: 'center' };
+const codeStyle: TextStyle = { minHeight: 64, fontWeight: STRONG_FONT_WEIGHT, textAlign: 'center' };
 
 const INPUT_PROPS_BY_FORMAT = {
   short: { inputMode: 'numeric', style: { ...codeStyle, fontSize: 28, letterSpacing: 4 } },
@@ -39,6 +40,7 @@ const INPUT_PROPS_BY_FORMAT = {
 export function CodeStep({ challenge, onVerify, onResend, onBack }: Props): ReactElement {
   const [code, setCode] = useState('');
   const [lengthError, setLengthError] = useState<string>();
+  const [firstChallenge] = useState(challenge);
   const secondsUntilResend = useCountdown(challenge.sentAt, RESEND_DELAY_SECONDS);
   const codeLength = CODE_FORMATS[challenge.codeFormat].length;
   const verification = useAsyncAction(onVerify);
@@ -80,6 +82,7 @@ export function CodeStep({ challenge, onVerify, onResend, onBack }: Props): Reac
             {challenge.email}
           </Text>
           . It works for {CODE_LIFETIME_MINUTES} minutes.
+          {challenge !== firstChallenge && ' Use the newest email.'}
         </Text>
       </Column>
       <TextField

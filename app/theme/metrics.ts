@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, card: 20, sheet: 24, full: 999 };
 
+/** For a named font family, Android draws any weight below 700 as regular. */
+export const STRONG_FONT_WEIGHT = Platform.OS === 'android' ? '700' : '600';
+
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const WIDE_BREAKPOINT = 900;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import {
   useController,
   type Control,
@@ -14,6 +14,9 @@ interface Props<Values extends FieldValues, Name extends FieldPath<Values>> {
   children: (field: Omit<ControlProps<FieldPathValue<Values, Name>>, 'label'>) => ReactElement;
 }
 
+/** While true, controls ignore changes but keep their focus. */
+export const FormLockContext = createContext(false);
+
 /** Binds one control to a form, so that a keystroke renders only that control. */
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
@@ -21,9 +24,12 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   children,
 }: Props<Values, Name>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const isLocked = use(FormLockContext);
   return children({
     value: field.value,
-    onChange: field.onChange,
+    onChange: (value) => {
+      if (!isLocked) field.onChange(value);
+    },
     ref: field.ref,
     error: fieldState.error?.message,
   });

@@ -1,10 +1,10 @@
-import type { TamaguiElement } from '@tamagui/core';
 import { useId, type ReactElement, type Ref } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { Field, type Focusable } from './Field';
+import { useFocusableView } from './useFocusableView';
 import { useInputStyle } from './useInputStyle';
 
 interface Props {
@@ -28,6 +28,7 @@ export function PickerField({
   onOpen,
   ref,
 }: Props): ReactElement {
+  const viewRef = useFocusableView(ref);
   const valueId = useId();
   const messageId = useId();
   const inputStyle = useInputStyle(error !== undefined);
@@ -38,7 +39,7 @@ export function PickerField({
   return (
     <Field label={label} helpText={helpText} error={error} messageId={messageId}>
       <Pressable
-        ref={ref as Ref<TamaguiElement>}
+        ref={viewRef}
         aria-label={label}
         {...valueDescription}
         flexDirection="row"

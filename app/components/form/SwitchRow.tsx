@@ -24,7 +24,6 @@ export function SwitchRow({
       {...pressableRowStyle}
       paddingVertical={10}
       role="switch"
-      aria-label={label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -30,6 +30,8 @@ function openFileChooser(attributes: Record<string, string>): Promise<PickedFile
       input.remove();
     }
     input.addEventListener('change', resolveSelection);
+    // Asks the browser not to evict unsent documents when its disk runs low.
+    input.addEventListener('change', () => void navigator.storage.persist());
     input.addEventListener('cancel', resolveSelection);
     input.click();
   });

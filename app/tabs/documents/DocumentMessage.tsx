@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { describeFailure } from '../../messages/describeFailure';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { DocumentProblem } from './useDocumentFile';
 
@@ -21,7 +22,7 @@ const MESSAGES: Record<Props['problem'], { icon: IconName; text: string }> = {
   load_failed: { icon: 'alert-circle-outline', text: 'The document could not be loaded.' },
   media_store_missing: {
     icon: 'alert-circle-outline',
-    text: 'Document storage is not set up – contact your administrator.',
+    text: describeFailure({ reason: 'media_store_missing' }),
   },
   password_required: {
     icon: 'lock-closed-outline',

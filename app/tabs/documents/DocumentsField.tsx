@@ -1,17 +1,10 @@
-import type { TamaguiElement } from '@tamagui/core';
 import { MAX_ATTACHMENT_COUNT } from '@waystamp/domain/limits';
 import type { Expense } from '@waystamp/domain/records';
-import {
-  useEffect,
-  useId,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useEffect, useId, useState, type ReactElement, type Ref } from 'react';
 
+import { Button } from '../../components/Button';
 import { Field, type Focusable } from '../../components/form/Field';
+import { useFocusableView } from '../../components/form/useFocusableView';
 import { Row } from '../../components/Stack';
 import { useAttachments } from '../../data/hooks/attachments';
 import { AddDocumentButton } from './AddDocumentButton';
@@ -40,19 +33,19 @@ export function DocumentsField({
   ref,
 }: Props): ReactElement {
   const { items: attachments } = useAttachments(expense);
-  const { preparingCount, errorMessages, addFiles, removeDocument } = useDocumentEditing({
-    expenseId: expense.id,
-    attachmentCount: attachments.length,
-    saveDraft: onBeforePick,
-  });
+  const { preparingCount, errorMessages, unsavedFiles, addFiles, removeDocument } =
+    useDocumentEditing({
+      expenseId: expense.id,
+      attachmentCount: attachments.length,
+      saveDraft: onBeforePick,
+    });
   const [pickRequest, setPickRequest] = useState<{ replacedId?: string }>();
   const [viewedId, setViewedId] = useState<string>();
-  const addButtonRef = useRef<TamaguiElement>(null);
+  const addButtonRef = useFocusableView(ref);
   const messageId = useId();
   const isPreparing = preparingCount > 0;
   const errorMessage = [...errorMessages, error].filter(Boolean).join('\n') || undefined;
 
-  useImperativeHandle(ref, () => ({ focus: () => addButtonRef.current?.focus() }), []);
   useEffect(() => {
     onPreparingChange?.(isPreparing);
   }, [isPreparing, onPreparingChange]);
@@ -93,6 +86,13 @@ export function DocumentsField({
           onPress={() => setPickRequest({})}
         />
       </Row>
+      {unsavedFiles.length > 0 && (
+        <Button
+          label="Try saving again"
+          variant="outlined"
+          onPress={() => void addFiles(unsavedFiles)}
+        />
+      )}
       {pickRequest && (
         <SourceSheet
           cameraRequest={{

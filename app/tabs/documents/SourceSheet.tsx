@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -17,19 +17,23 @@ const SOURCES = [
   { label: 'File', icon: 'document-outline', picker: 'pickFiles', noun: 'file' },
 ] as const;
 
+type Source = (typeof SOURCES)[number];
+
 interface Props {
   cameraRequest: CameraRequest;
   onPicked: (files: PickedFile[]) => void;
   onClose: () => void;
 }
 
-/** It stays open under the picker: iOS cannot present one from a modal that is being dismissed. */
 export function SourceSheet({ cameraRequest, onPicked, onClose }: Props): ReactElement {
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  // On iOS the sheet must be gone before a picker opens. Dismissing it while the picker is still
+  // closing would dismiss only the picker, and leave an empty modal over the app.
+  const [deferredSource, setDeferredSource] = useState<Source>();
   const sources = SOURCES.filter(({ picker }) => picker !== 'takePhoto' || !isCameraDenied);
 
-  async function openPicker({ picker, noun }: (typeof SOURCES)[number]): Promise<void> {
+  async function openPicker({ picker, noun }: Source): Promise<void> {
     setErrorMessage(undefined);
     try {
       const result = await pickers[picker](cameraRequest);
@@ -40,11 +44,18 @@ export function SourceSheet({ cameraRequest, onPicked, onClose }: Props): ReactE
       setErrorMessage(
         `The ${noun} could not be opened. Try again, or add the document another way.`,
       );
+    } finally {
+      setDeferredSource(undefined);
     }
   }
 
   return (
-    <Sheet title="Add document" onClose={onClose}>
+    <Sheet
+      title="Add document"
+      isHidden={deferredSource !== undefined}
+      onHidden={deferredSource && (() => void openPicker(deferredSource))}
+      onClose={onClose}
+    >
       <Text muted>JPEG, PNG, HEIC or PDF.</Text>
       {isCameraDenied && (
         <Notice
@@ -74,7 +85,9 @@ export function SourceSheet({ cameraRequest, onPicked, onClose }: Props): ReactE
             paddingHorizontal="sm"
             borderRadius="control"
             backgroundColor="surface-muted hover:divider"
-            onPress={() => void openPicker(source)}
+            onPress={() =>
+              Platform.OS === 'ios' ? setDeferredSource(source) : void openPicker(source)
+            }
           >
             <Icon name={source.icon} size={28} />
             <Text strong>{source.label}</Text>

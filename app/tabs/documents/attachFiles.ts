@@ -17,7 +17,7 @@ const REFUSAL_MESSAGES: Record<RefusalReason | 'save_failed', string> = {
   password_required: 'needs a password. Add a copy without one, or a screenshot.',
   damaged: 'is damaged and cannot be opened. Save or download it again.',
   unreadable: 'could not be read. Pick it again.',
-  save_failed: 'could not be saved on this device. Free up some space and add it again.',
+  save_failed: 'could not be saved on this device. Free up some space and try again.',
 };
 
 interface AttachOptions {
@@ -28,8 +28,15 @@ interface AttachOptions {
   onSettled(refusalMessage: string | undefined): void;
 }
 
-/** Works on one file at a time, to hold one decoded photo in memory. A refusal stops no other file. */
-export async function attachFiles(files: PickedFile[], options: AttachOptions): Promise<void> {
+/**
+ * Works on one file at a time, to hold one decoded photo in memory. A refusal stops no other file.
+ * Returns the files that could not be saved, unreleased: a camera's photo has no other copy.
+ */
+export async function attachFiles(
+  files: PickedFile[],
+  options: AttachOptions,
+): Promise<PickedFile[]> {
+  const unsavedFiles: PickedFile[] = [];
   let attachedCount = 0;
   for (const file of files) {
     try {
@@ -39,9 +46,10 @@ export async function attachFiles(files: PickedFile[], options: AttachOptions): 
       options.onSettled(undefined);
     } catch (error) {
       const reason = error instanceof RefusalError ? error.reason : 'save_failed';
+      if (reason === 'save_failed') unsavedFiles.push(file);
       options.onSettled(`${file.name} ${REFUSAL_MESSAGES[reason]}`);
-    } finally {
-      file.release?.();
     }
+    if (!unsavedFiles.includes(file)) file.release?.();
   }
+  return unsavedFiles;
 }

@@ -17,6 +17,8 @@ interface DocumentEditing {
   preparingCount: number;
   /** Why files of the latest pick were refused, or why a removal failed. */
   errorMessages: string[];
+  /** Files of the latest pick that the device had no space for. */
+  unsavedFiles: PickedFile[];
   /** `replacedId` is a lost attachment, which the first accepted file replaces. */
   addFiles: (files: PickedFile[], replacedId?: string) => Promise<void>;
   removeDocument: (attachmentId: string) => Promise<void>;
@@ -32,13 +34,15 @@ export function useDocumentEditing({
   const [preparingCountStore] = useState(() => createStore<number>(() => 0));
   const preparingCount = useStore(preparingCountStore);
   const [errorMessages, setErrorMessages] = useState<string[]>([]);
+  const [unsavedFiles, setUnsavedFiles] = useState<PickedFile[]>([]);
   const freeSlotCount = MAX_ATTACHMENT_COUNT - attachmentCount - preparingCount;
 
-  function addFiles(files: PickedFile[], replacedId?: string): Promise<void> {
+  async function addFiles(files: PickedFile[], replacedId?: string): Promise<void> {
     setErrorMessages([]);
+    setUnsavedFiles([]);
     preparingCountStore.setState((count) => count + files.length);
     let isFirstDocument = true;
-    return attachFiles(files, {
+    const remainingFiles = await attachFiles(files, {
       freeSlotCount: freeSlotCount + (replacedId ? 1 : 0),
       async saveDocument(document) {
         // Only now, so that a pick in which every file is refused creates no draft.
@@ -54,6 +58,7 @@ export function useDocumentEditing({
         if (refusalMessage) setErrorMessages((messages) => [...messages, refusalMessage]);
       },
     });
+    setUnsavedFiles(remainingFiles);
   }
 
   async function removeDocument(attachmentId: string): Promise<void> {
@@ -65,5 +70,5 @@ export function useDocumentEditing({
     }
   }
 
-  return { preparingCount, errorMessages, addFiles, removeDocument };
+  return { preparingCount, errorMessages, unsavedFiles, addFiles, removeDocument };
 }

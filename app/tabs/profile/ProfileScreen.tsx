@@ -32,7 +32,7 @@ export function ProfileScreen(): ReactElement {
       <TabHeader title="Profile" />
       <Row gap="md" flexWrap="wrap">
         <Avatar name={user.full_name} isLarge />
-        <Column flexGrow={1} flexShrink={1} flexBasis={minNameWidth}>
+        <Column flexGrow={1} maxWidth="100%" flexBasis={minNameWidth}>
           <Heading size="section" level={2}>
             {user.full_name}
           </Heading>

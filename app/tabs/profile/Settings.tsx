@@ -30,7 +30,8 @@ export function Settings(): ReactElement {
   });
   const pushChange = useAsyncAction(async (isEnabled: boolean) => {
     await commands.updateProfile({ push_enabled: isEnabled });
-    if (isEnabled) storePermission(await deviceNotifications.requestPermission());
+    if (isEnabled)
+      storePermission(await deviceNotifications.requestPermission({ canOpenSettings: true }));
   });
 
   return (

@@ -12,7 +12,7 @@ export function storePermission(hasPermission: boolean): void {
 interface PushPermission {
   /** The organization has a gateway, the user's toggle is on and the system allows notifications. */
   isPushAllowed: boolean;
-  /** Asks for permission, once. Call it when the user has just seen a reason to be notified. */
+  /** Asks for permission. Call it when the user has just seen a reason to be notified. */
   offerPush: () => void;
 }
 
@@ -21,7 +21,8 @@ export function usePushPermission(): PushPermission {
   const isEnabled = useCurrentUser().push_enabled && hasGateway;
   const hasPermission = usePushStore((state) => state.hasPermission);
   const offerPush = useCallback(() => {
-    if (isEnabled) void deviceNotifications.requestPermissionOnce().then(storePermission);
+    if (isEnabled)
+      void deviceNotifications.requestPermission({ canOpenSettings: false }).then(storePermission);
   }, [isEnabled]);
   return { isPushAllowed: isEnabled && hasPermission, offerPush };
 }

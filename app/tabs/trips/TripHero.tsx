@@ -25,7 +25,7 @@ export function TripHero({ trip, overline, onPress, children }: Props): ReactEle
   const summary = (
     <>
       <Row alignItems="flex-end" flexWrap="wrap-reverse" gap="sm">
-        <Column flexGrow={1} flexShrink={1}>
+        <Column flexGrow={1} maxWidth="100%">
           {overline !== undefined && (
             <Text variant="caption" muted>
               {overline}

@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { admin, employee, enterText, flushTimers, launchApp, press } from './support/launchApp';
+import {
+  admin,
+  employee,
+  enterText,
+  flushTimers,
+  launchApp,
+  openTab,
+  press,
+} from './support/launchApp';
 
 async function pressHardwareBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -27,7 +35,7 @@ test('Back closes an editor and keeps what was typed', async () => {
 
 test('Back on a user form with unsaved input asks first', async () => {
   await launchApp(admin);
-  await press('Profile', 'tab');
+  await openTab('Profile');
   await press('Users');
   await press('New user');
   await enterText('Full name', 'Lena Berg');
@@ -38,7 +46,7 @@ test('Back on a user form with unsaved input asks first', async () => {
 
 test('Back on another tab returns to Trips', async () => {
   await launchApp(employee);
-  await press('Inbox', 'tab');
+  await openTab('Inbox');
   await pressHardwareBack();
 
   expect(screen.getByRole('tab', { name: 'Trips' })).toBeSelected();

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { employee, enterText, flushTimers, launchApp, press } from './support/launchApp';
 import { createPdf } from '../../../test/fixtures/pdfs';
 import { selectFiles } from '../device/support/deviceFiles';
@@ -74,4 +74,15 @@ test('without a MediaStore, Submit says that document storage is not set up', as
   expect(
     screen.getByText('Document storage is not set up – contact your administrator.'),
   ).toBeOnTheScreen();
+});
+
+test('Submit scrolls to a first error that is not in a text input', async () => {
+  await launchApp(employee);
+  await press('Add expense');
+  View.prototype.measureLayout.mockImplementationOnce((_content, onMeasured) =>
+    onMeasured(0, 148, 358, 100),
+  );
+  await press('Submit');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 100 });
 });

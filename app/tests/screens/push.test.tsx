@@ -1,9 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
-import { admin, approvedTrip, employee, flushTimers, launchApp, press } from './support/launchApp';
+import {
+  admin,
+  approvedTrip,
+  employee,
+  flushTimers,
+  launchApp,
+  openTab,
+  press,
+} from './support/launchApp';
 
-const UNDETERMINED = { status: 'undetermined', granted: false, canAskAgain: true };
+// A fresh install on Android 13 reports `denied`.
+const UNDETERMINED = {
+  status: Platform.select({ android: 'denied', ios: 'undetermined' }),
+  granted: false,
+  canAskAgain: true,
+};
 const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 const GRANTED = { status: 'granted', granted: true };
 
@@ -37,7 +50,7 @@ test('permission is not requested at launch', async () => {
 test('an approver is asked on opening the queue, and a grant registers the device', async () => {
   const gateway = await launchWithGateway(admin, UNDETERMINED);
   Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
-  await press('Approvals', 'tab');
+  await openTab('Approvals');
 
   expect(gateway.register.mock.calls).toEqual([[admin.id]]);
 });
@@ -59,14 +72,14 @@ test.each([
   ['no gateway', () => launchApp(employee)],
 ])('with %s, Profile says "Push off"', async (_description, launch) => {
   await launch();
-  await press('Profile', 'tab');
+  await openTab('Profile');
 
   expect(screen.getByText('Push off')).toBeOnTheScreen();
 });
 
 test('after a final denial, the toggle opens the system settings', async () => {
   await launchWithGateway(employee, DENIED);
-  await press('Profile', 'tab');
+  await openTab('Profile');
   await press('Notifications', 'switch');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { admin, employee, launchApp, press } from './support/launchApp';
+import { admin, employee, launchApp, openTab, press } from './support/launchApp';
 
 /** A phone throws on text outside a Text element; the test renderer and a browser do not. */
 function findBareText(node) {
@@ -45,7 +45,7 @@ test.each([
   ['Edit category', admin, 'Profile', ['Categories', /Meals/]],
 ])('"%s" renders as valid native views', async (title, user, tabName, buttonNames) => {
   await launchApp(user);
-  if (tabName) await press(tabName, 'tab');
+  if (tabName) await openTab(tabName);
   for (const buttonName of buttonNames) await press(buttonName);
 
   const rootNodes = [screen.toJSON()].flat();

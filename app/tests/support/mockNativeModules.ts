@@ -10,7 +10,6 @@ jest.mock(
 );
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
@@ -26,3 +25,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// The preset's Modal never calls `onDismiss`, which iOS does once a modal is hidden.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = jest.requireActual('react');
+  function Modal({ visible = true, onDismiss, ...props }) {
+    const notifyDismissed = useEffectEvent(() => onDismiss?.());
+    useEffect(() => {
+      if (!visible) notifyDismissed();
+    }, [visible]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -1,4 +1,5 @@
 import { countries } from 'countries-list';
+import { compareNames } from './text';
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
@@ -14,7 +15,7 @@ export const COUNTRIES: readonly Country[] = Object.entries(countries)
     name: country.name,
     otherNames: [country.native, ...(country.alias ?? [])],
   }))
-  .sort((first, second) => first.name.localeCompare(second.name));
+  .sort((first, second) => compareNames(first.name, second.name));
 
 const namesByCode = new Map(COUNTRIES.map(({ code, name }) => [code, name]));
 

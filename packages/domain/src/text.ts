@@ -27,3 +27,10 @@ export function toSearchKey(text: string): string {
 export function isSameName(first: string, second: string): boolean {
   return normalizeLine(first).toLowerCase() === normalizeLine(second).toLowerCase();
 }
+
+// On Hermes, `localeCompare` creates a native collator for each comparison.
+const nameCollator = new Intl.Collator();
+
+export function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
+}

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { summarizeTrip } from '@waystamp/domain/items';
 import { getPermissionsAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createApp } from '../../../createApp';
 import { createAuthStorage } from '../../../data/auth/authStorage';
 import '../../../navigation/SignedInApp';
@@ -84,4 +85,8 @@ export async function press(name, role = 'button') {
 export async function enterText(label, text) {
   await userEvent.paste(screen.getByLabelText(label), text);
   await flushTimers();
+}
+
+export function openTab(name) {
+  return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
