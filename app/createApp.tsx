@@ -4,6 +4,7 @@ import { AppProviders } from './components/AppProviders';
 import { LaunchScreen } from './components/LaunchScreen';
 import { createAuthController, type AuthController } from './data/auth/authController';
 import type { Services } from './data/services';
+import { claimPageAddress } from './device/browserPage';
 import { useLazyModule } from './hooks/useLazyModule';
 import type { SignedInAppProps } from './navigation/SignedInApp';
 import { SignInScreen } from './signIn/SignInScreen';
@@ -40,6 +41,9 @@ function AuthGate({ auth }: { auth: AuthController }): ReactElement {
  */
 export function createApp(loadServices: () => Promise<Services>): ComponentType {
   const auth = createAuthController(loadServices);
+  auth.store.subscribe((state) => {
+    if (state.status === 'signedIn') claimPageAddress(state.user.id);
+  });
   return function App(): ReactElement {
     return (
       <AppProviders>

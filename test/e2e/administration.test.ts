@@ -8,8 +8,10 @@ import {
   getButton,
   getField,
   getText,
+  readRecord,
   REFUSED_REQUEST,
   test,
+  updateUser,
 } from './support';
 
 test('user search ignores case and accents, and marks a person whom no approver covers', async ({
@@ -119,4 +121,20 @@ test('a category cannot be renamed to another’s name in any case', async ({
   await expect(getField(page, 'Name')).toHaveAccessibleDescription(
     'A category with this name already exists.',
   );
+});
+
+test('saving a name does not restore a role that was revoked while the form was open', async ({
+  organization,
+  openAs,
+}) => {
+  const { admin, approver2 } = organization;
+  const page = await openAs(admin, { path: `/users/${approver2.id}` });
+  await getField(page, 'Full name').fill('Ingrid Berg');
+  await updateUser(admin, approver2, { role: 'employee' });
+  await expect(page.getByRole('radio', { name: 'Employee' })).toBeChecked();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => readRecord('users', approver2.id))
+    .toMatchObject({ full_name: 'Ingrid Berg', role: 'employee' });
 });

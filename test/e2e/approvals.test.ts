@@ -170,3 +170,17 @@ test('a wide window shows the queue and the item together, and moves on after a 
   ).toBeVisible();
   await expect(getButton(page, /^Maya Okafor/)).toHaveCount(1);
 });
+
+test('an approval comment survives closing its sheet, and goes with Approve', async ({
+  organization,
+  openAs,
+}) => {
+  const trip = await createTrip(organization.employee, { status: 'submitted' });
+  const page = await openAs(organization.approver, { path: `/trips/${trip.id}` });
+  await getButton(page, 'Add comment').click();
+  await getField(page, 'Comment').fill('Take the early train.');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Approve').click();
+
+  await expect(getTimelineRows(page).last()).toContainText('Take the early train.');
+});

@@ -1,4 +1,5 @@
 import {
+  attachPhoto,
   chooseOption,
   createExpense,
   createTrip,
@@ -6,6 +7,7 @@ import {
   findRecords,
   getButton,
   getField,
+  getHeading,
   getRelativeDate,
   getText,
   readRecord,
@@ -171,4 +173,22 @@ test('the status and trip filters find an expense beyond the loaded page', async
   await getButton(page, 'All').click();
   await chooseOption(page, 'All trips', 'Bonn');
   await expect(getButton(page, /€42\.00/)).toHaveText([/Minibar/]);
+});
+
+test('typing while Submit waits for an upload does not change what is submitted', async ({
+  organization,
+  openAs,
+}) => {
+  const trip = await createTrip(organization.employee, { status: 'approved' });
+  const expense = await createExpense(trip, { amount: 145, documents: [] });
+  const page = await openAs(organization.employee, { path: `/expenses/${expense.id}/edit` });
+  const heldUpload = new Promise((resolve) =>
+    page.route(`**/expenses/${expense.id}/*`, resolve, { times: 1 }),
+  );
+  await attachPhoto(page);
+  await getButton(page, 'Submit').click();
+  await getField(page, 'Amount').fill('1');
+  await (await heldUpload).continue();
+
+  await expect(getHeading(page, '€145.00')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import {
+  applyAction,
   attachPhoto,
   blockBackend,
   chooseOption,
@@ -221,4 +222,27 @@ test('full storage says that the draft was not saved, and keeps the editor open'
 
   await expect(page.getByRole('alert')).toContainText('The draft was not saved');
   await expect(getField(page, 'Purpose')).toHaveValue('Trade fair');
+});
+
+test('a photo added offline to an expense that another device submits is kept as a new draft', async ({
+  organization,
+  openAs,
+}) => {
+  const expense = await createExpense(
+    await createTrip(organization.employee, { status: 'approved' }),
+  );
+  const page = await openAs(organization.employee, { path: `/expenses/${expense.id}/edit` });
+  await expect(getButton(page, 'Submit')).toBeEnabled();
+  await page.context().setOffline(true);
+  await attachPhoto(page);
+  await expect(getButton(page, /^View document 2/)).toBeVisible();
+  await applyAction(expense, 'submit');
+  await page.context().setOffline(false);
+  await getButton(page, 'Compare versions').click();
+  await expect(getText(page, '1 document is only on this device.')).toBeVisible();
+  await getButton(page, 'Keep as a new draft').click();
+
+  await expect
+    .poll(() => findRecords('attachments', { owner_id: expense.owner_id, uploaded: true }))
+    .toHaveLength(2);
 });

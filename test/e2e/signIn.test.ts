@@ -82,9 +82,22 @@ test('a session that ends while typing returns to the same draft after sign-in',
   const page = await openAs(organization.employee);
   await getButton(page, 'New trip').click();
   await getField(page, 'Purpose').fill('Half a thought');
+  await expect(getText(page, 'Saved')).toBeVisible();
   await updateUser(organization.admin, organization.employee, { role: 'approver' });
   await expect(getText(page, /^Your sign-in has ended/)).toBeVisible();
   await signIn(page, organization.employee);
 
   await expect(getField(page, 'Purpose')).toHaveValue('Half a thought');
+});
+
+test('after an ended session, another user starts on Home, not in the first one’s editor', async ({
+  organization,
+  openAs,
+}) => {
+  const page = await openAs(organization.employee);
+  await getButton(page, 'New trip').click();
+  await updateUser(organization.admin, organization.employee, { role: 'approver' });
+  await signIn(page, organization.approver);
+
+  await expect(getHeading(page, 'No trips yet')).toBeVisible();
 });

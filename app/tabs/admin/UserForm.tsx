@@ -51,7 +51,9 @@ export function UserForm({ user, initialRole = 'employee' }: Props): ReactElemen
   const [userId] = useState(() => user?.id ?? createId());
   const [successorId, setSuccessorId] = useState<string | null>(null);
   const form = useForm({
-    defaultValues: toUserFields(user, initialRole),
+    // Untouched fields follow the server, so Save never restores what another administrator changed.
+    values: toUserFields(user, initialRole),
+    resetOptions: { keepDirtyValues: true },
     resolver: standardSchemaResolver(userFieldsSchema),
   });
   const role = useWatch({ control: form.control, name: 'role' });
@@ -102,7 +104,11 @@ export function UserForm({ user, initialRole = 'employee' }: Props): ReactElemen
         </UserFormFields>
         {user && <AccountActions user={user} />}
       </ScreenContent>
-      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty && !submission.isPending} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={
+          Object.keys(form.formState.dirtyFields).length > 0 && !submission.isPending
+        }
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { canReview } from '@waystamp/domain/routing';
+import { compareNames } from '@waystamp/domain/text';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { ControlProps } from '../../components/form/Field';
 import { OptionSheet } from '../../components/form/OptionSheet';
@@ -17,7 +18,7 @@ function useDepartmentOptions(selectedNames: readonly string[]): Option[] {
   );
   return [...new Set([...namesInUse, ...selectedNames])]
     .filter((name) => name !== '')
-    .sort((first, second) => first.localeCompare(second))
+    .sort(compareNames)
     .map((name) => ({ id: name, label: name }));
 }
 

@@ -1,6 +1,13 @@
 import type { Decision, Item } from '@waystamp/domain/records';
 import { canApplyAction, TRANSITIONS } from '@waystamp/domain/transitions';
-import { useState, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Button } from '../../components/Button';
 import { Hint } from '../../components/Hint';
 import { ErrorNotice, Notice } from '../../components/Notice';
@@ -29,7 +36,16 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
   const canDecide = canApplyAction(item, 'approve', userId, useToday());
   const isSettled = useIsSettled(`${item.id} ${item.revision}`);
   const [sheetDecision, setSheetDecision] = useState<Decision>();
-  const [comment, setComment] = useState('');
+  const [approvalComment, setApprovalComment] = useState('');
+  const [objection, setObjection] = useState('');
+  const [hasDecided, setHasDecided] = useState(false);
+  const sheetComment = sheetDecision === 'approve' ? approvalComment : objection;
+
+  // An effect, so that a late reply does not advance once the user has opened another item.
+  const notifyDecided = useEffectEvent(() => onDecided?.());
+  useEffect(() => {
+    if (hasDecided) notifyDecided();
+  }, [hasDecided]);
 
   async function applyDecision(
     seenItem: Item,
@@ -40,11 +56,12 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
     const statusLabel = STATUS_STYLES[TRANSITIONS[decision].to].label;
     showToast(`${statusLabel}: ${joinDetails(formatItemAmount(seenItem), seenItem.owner_name)}`);
     setSheetDecision(undefined);
-    setComment('');
-    onDecided?.();
+    setApprovalComment('');
+    setObjection('');
+    setHasDecided(true);
   }
 
-  const approval = useAsyncAction(() => applyDecision(item, 'approve', ''));
+  const approval = useAsyncAction(() => applyDecision(item, 'approve', approvalComment));
   const buttonProps = { disabled: !isOnline, isLocked: approval.isPending };
   const lastEntry = item.timeline.at(-1);
   const showsButtons = canDecide || approval.isPending;
@@ -56,7 +73,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
           {isOnline ? (
             <Row justifyContent="center" marginTop={-10} marginBottom={-6}>
               <Button
-                label="Add comment"
+                label={approvalComment.trim() ? 'Edit comment' : 'Add comment'}
                 icon="chatbubble-outline"
                 variant="plain"
                 {...buttonProps}
@@ -117,9 +134,9 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
         <DecisionSheet
           decision={sheetDecision}
           item={item}
-          comment={comment}
-          onCommentChange={setComment}
-          onDecide={(seenItem) => applyDecision(seenItem, sheetDecision, comment)}
+          comment={sheetComment}
+          onCommentChange={sheetDecision === 'approve' ? setApprovalComment : setObjection}
+          onDecide={(seenItem) => applyDecision(seenItem, sheetDecision, sheetComment)}
           onClose={() => setSheetDecision(undefined)}
         />
       )}

@@ -36,7 +36,14 @@ export function ActionSheet({
 }: Props): ReactElement {
   const isAvailable = useIsOnline() || worksOffline;
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasUnsavedInput ? () => setIsConfirmingClose(true) : onClose;
+
+  function requestClose(): void {
+    // Closing during the action would hide its failure.
+    if (action.isPending) return;
+    if (hasUnsavedInput) setIsConfirmingClose(true);
+    else onClose();
+  }
+
   return (
     <Sheet title={title} onClose={requestClose}>
       {message !== undefined && <Text muted>{message}</Text>}

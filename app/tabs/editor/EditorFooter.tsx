@@ -7,33 +7,32 @@ import { ErrorNotice } from '../../components/Notice';
 import { ScreenFooter } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useDraftState } from '../../data/hooks/drafts';
-import { useCommands, useCurrentUser, useIsOnline } from '../../data/hooks/session';
+import { useCurrentUser, useIsOnline } from '../../data/hooks/session';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
 import { describeFailure, NEEDS_CONNECTION } from '../../messages/describeFailure';
 import { EDITOR_ROUTES } from '../../navigation/routes';
 import { ConflictNotice } from '../items/ConflictNotice';
-import { usePushPermission } from '../push/usePushPermission';
 import type { DraftEditor } from './useDraftEditor';
 
 interface Props<Values extends FieldValues> {
   editor: DraftEditor<Values>;
+  submission: AsyncAction;
+  canSave: boolean;
   /** Disables Submit, and says why. */
   submitBlocker?: string;
 }
 
-const SUBMITTED_MESSAGES = { trip: 'Trip sent for approval', expense: 'Expense sent for approval' };
-
 export function EditorFooter<Values extends FieldValues>({
   editor,
+  submission,
+  canSave,
   submitBlocker,
 }: Props<Values>): ReactElement {
-  const { itemType, id, form, saveDraft } = editor;
+  const { itemType, id, saveDraft } = editor;
   const navigation = useAppNavigation();
-  const commands = useCommands();
   const approverName = useCurrentUser().approver_name;
   const { hasSaveFailed } = useDraftState(itemType, id);
-  const { offerPush } = usePushPermission();
   const blocker = useIsOnline() ? submitBlocker : NEEDS_CONNECTION;
 
   const save = useAsyncAction(async () => {
@@ -42,15 +41,6 @@ export function EditorFooter<Values extends FieldValues>({
     // A second tap during the closing transition must not close the screen beneath.
     if (navigation.isFocused()) navigation.goBack();
   });
-
-  const submission = useAsyncAction(
-    form.handleSubmit(async () => {
-      await saveDraft();
-      await commands.submitItem(itemType, id);
-      showToast(SUBMITTED_MESSAGES[itemType]);
-      offerPush();
-    }),
-  );
 
   const saveError = hasSaveFailed ? describeFailure({ reason: 'storage_full' }) : save.errorMessage;
   return (
@@ -63,7 +53,7 @@ export function EditorFooter<Values extends FieldValues>({
       <ErrorNotice message={saveError ?? submission.errorMessage} />
       <Hint>{blocker ?? `Goes to ${approverName ?? 'your department’s approvers'}`}</Hint>
       <ButtonRow>
-        <Button label="Save draft" variant="outlined" onPress={save.run} />
+        <Button label="Save draft" variant="outlined" disabled={!canSave} onPress={save.run} />
         <Button
           label="Submit"
           disabled={blocker !== undefined}

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ItemOf, ItemType } from '@waystamp/domain/records';
 import { isEditable } from '@waystamp/domain/transitions';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useDraftState } from '../../data/hooks/drafts';
 import { useItem } from '../../data/hooks/items';
+import { useCurrentUser } from '../../data/hooks/session';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DETAIL_ROUTES } from '../../navigation/routes';
 import { UnloadedScreen } from '../common/LoadState';
@@ -32,18 +33,31 @@ export function EditorLoader<Type extends ItemType>({
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { record, status } = useItem(itemType, id);
-  const { conflict } = useDraftState(itemType, id);
+  const userId = useCurrentUser().id;
+  const { conflict, location } = useDraftState(itemType, id);
 
-  const [snapshot, setSnapshot] = useState<{ item: ItemOf<Type> | undefined }>();
-  if (!snapshot && (isNew || record)) setSnapshot({ item: record });
+  // A new item's address may name a draft that only the server still holds. Such a record
+  // replaces the blank form; one that typing in this form has created does not.
+  const [initialItem, setInitialItem] = useState(record);
+  const [hasSeenRecord, setHasSeenRecord] = useState(record !== undefined);
+  if (record && !hasSeenRecord) {
+    setHasSeenRecord(true);
+    if (!isNew || location === 'server') setInitialItem(record);
+  }
 
-  const shouldLeave = isFocused && record !== undefined && !isEditable(record.status) && !conflict;
+  const canEdit = !record || (record.owner_id === userId && isEditable(record.status));
+  const shouldLeave = isFocused && !canEdit && !conflict;
   useEffect(() => {
     const detailRoute: 'Trip' | 'Expense' = DETAIL_ROUTES[itemType];
     if (shouldLeave) navigation.popTo(detailRoute, { id });
   }, [shouldLeave, navigation, itemType, id]);
 
   // Each keystroke changes `record`; the memo keeps that from rendering the whole form.
-  const form = useMemo(() => snapshot && renderForm(snapshot.item), [snapshot, renderForm]);
-  return form ?? <UnloadedScreen title={title} status={status} />;
+  const hasForm = isNew || initialItem !== undefined;
+  const form = useMemo(
+    () => hasForm && renderForm(initialItem),
+    [hasForm, initialItem, renderForm],
+  );
+  if (!form) return <UnloadedScreen title={title} status={status} />;
+  return <Fragment key={initialItem?.id}>{form}</Fragment>;
 }

@@ -62,13 +62,13 @@ export function ExpenseForm({ id, title, initialExpense, initialContent }: Props
     if (form.getFieldState('documents').invalid) void form.trigger('documents');
   }, [form, attachments]);
 
-  const loadingMessage = isLoading ? 'Loading…' : undefined;
   return (
     <EditorLayout
       title={title}
       editor={editor}
       initialItem={initialExpense}
-      submitBlocker={isPreparing ? 'Preparing documents…' : loadingMessage}
+      submitBlocker={isLoading ? 'Loading…' : undefined}
+      isPreparingFiles={isPreparing}
     >
       <FormField control={control} name="documents">
         {({ error, ref }) => (
@@ -110,7 +110,7 @@ export function ExpenseForm({ id, title, initialExpense, initialContent }: Props
           />
         )}
       </FormField>
-      {initialExpense?.status !== 'returned' && <AddAnotherButton id={id} />}
+      {initialExpense?.status !== 'returned' && !isPreparing && <AddAnotherButton id={id} />}
     </EditorLayout>
   );
 }

@@ -30,7 +30,13 @@ function getDraftName(draft: Expense): string {
 
 function BatchWarnings({ tripId, drafts }: { tripId: string; drafts: Expense[] }): ReactElement {
   const tripExpenses = useAllPages(useExpenses({ tripId }));
-  const flags = predictBatchFlags(drafts, tripExpenses, useCategories().items);
+  // A day's total also counts the expenses of an adjacent trip.
+  const otherExpenses = useExpenses({}).items.filter((expense) => expense.trip_id !== tripId);
+  const flags = predictBatchFlags(
+    drafts,
+    [...tripExpenses, ...otherExpenses],
+    useCategories().items,
+  );
   const overLimitNames = drafts
     .filter((_draft, index) => flags[index]?.over_limit)
     .map(getDraftName);

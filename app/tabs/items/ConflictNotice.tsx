@@ -39,7 +39,12 @@ export function ConflictNotice({ itemType, id, onResolved }: Props): ReactElemen
         />
       </Notice>
       {isOpen && (
-        <ConflictSheet {...conflict} onResolve={resolveConflict} onClose={() => setIsOpen(false)} />
+        <ConflictSheet
+          id={id}
+          {...conflict}
+          onResolve={resolveConflict}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

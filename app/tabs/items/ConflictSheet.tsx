@@ -3,15 +3,19 @@ import { isEditable } from '@waystamp/domain/transitions';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
+import { useAttachments } from '../../data/hooks/attachments';
+import { useCurrentUser } from '../../data/hooks/session';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { formatCount } from '../../messages/formatCount';
 import { useContentTexts, type ContentTexts } from './useContentTexts';
 
 interface Props {
+  id: string;
   local: ContentOf<ItemType>;
   /** Undefined if the other device discarded the draft. */
   remote: Item | undefined;
@@ -19,7 +23,14 @@ interface Props {
   onClose: () => void;
 }
 
-function VersionCard({ labels, texts }: { labels: string[]; texts: ContentTexts }): ReactElement {
+function VersionCard({
+  labels,
+  texts,
+}: {
+  labels: string[];
+  texts: ContentTexts;
+}): ReactElement | null {
+  if (labels.length === 0) return null;
   return (
     <RowGroup>
       {labels.map((label) => (
@@ -29,8 +40,21 @@ function VersionCard({ labels, texts }: { labels: string[]; texts: ContentTexts 
   );
 }
 
+function UnsentDocumentsNotice({ expenseId }: { expenseId: string }): ReactElement | null {
+  const attachments = useAttachments({ id: expenseId, owner_id: useCurrentUser().id }).items;
+  const unsentCount = attachments.filter(({ uploaded }) => !uploaded).length;
+  if (unsentCount === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`${formatCount(unsentCount, 'document is', 'documents are')} only on this device.`}
+      message="A new draft keeps what you added. The other choice deletes it."
+    />
+  );
+}
+
 /** Shows the fields in which two versions of a draft differ, and lets the user keep one. */
-export function ConflictSheet({ local, remote, onResolve, onClose }: Props): ReactElement {
+export function ConflictSheet({ id, local, remote, onResolve, onClose }: Props): ReactElement {
   const localTexts = useContentTexts(local);
   const remoteTexts = useContentTexts(remote);
   const resolution = useAsyncAction(onResolve);
@@ -40,11 +64,13 @@ export function ConflictSheet({ local, remote, onResolve, onClose }: Props): Rea
   const canOverwrite = remote !== undefined && isEditable(remote.status);
   return (
     <Sheet title="Choose a version" onClose={onClose}>
-      {!canOverwrite && (
+      {!remote && <Text muted>It was discarded meanwhile. You can keep yours as a new draft.</Text>}
+      {remote && !canOverwrite && (
         <Text
           muted
-        >{`It was ${remote?.status ?? 'discarded'} meanwhile. You can keep your changes as a new draft.`}</Text>
+        >{`It was ${remote.status} meanwhile, and that stands. A new draft is a separate request, so take care not to claim the same thing twice.`}</Text>
       )}
+      {!canOverwrite && 'trip_id' in local && <UnsentDocumentsNotice expenseId={id} />}
       <Section title="Here">
         <VersionCard labels={labels} texts={localTexts} />
         <Button
