@@ -38,6 +38,7 @@ export function createAuthController(
 ): AuthController {
   const store = createStore<AuthState>(() => ({ status: 'restoring' }));
   const storage = createAuthStorage(keyValueStorage);
+  const verifiedReplies = new Map<string, CallableOutput<'verifySignInCode'>>();
   let servicesPromise: Promise<Services> | undefined;
   let pendingSignOut: Promise<unknown> = Promise.resolve();
 
@@ -105,10 +106,12 @@ export function createAuthController(
   async function exchangeCode(challengeId: string, code: string): Promise<User> {
     await pendingSignOut;
     const { backend } = await loadServices();
-    const { customToken, deviceToken, user } = await backend.callFunction('verifySignInCode', {
-      challengeId,
-      code,
-    });
+    // A code works once, so a retry after a failed `signIn` reuses the reply.
+    const reply =
+      verifiedReplies.get(challengeId) ??
+      (await backend.callFunction('verifySignInCode', { challengeId, code }));
+    verifiedReplies.set(challengeId, reply);
+    const { customToken, deviceToken, user } = reply;
     await backend.signIn(customToken);
     await storage.writeDeviceToken(user.email, deviceToken);
     return user;
@@ -125,6 +128,7 @@ export function createAuthController(
     requestCode: (email) => withTimeout(requestCode(email)),
     async verifyCode(challengeId, code) {
       const user = await withTimeout(exchangeCode(challengeId, code));
+      verifiedReplies.clear();
       await storage.writeUser(user);
       store.setState({ status: 'signedIn', user }, true);
     },

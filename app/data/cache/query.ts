@@ -78,10 +78,8 @@ export function matchesQuery(query: Query, record: CachedRecord): boolean {
         return Array.isArray(value) && value.includes(actual);
       case 'array-contains':
         return Array.isArray(actual) && actual.includes(value);
-      case '<=':
-        return actual !== null && actual <= value;
-      case '>=':
-        return actual !== null && actual >= value;
+      default:
+        throw new Error(`The cache cannot evaluate the operator "${operator}"`);
     }
   });
 }

@@ -2,6 +2,7 @@ import type { CallableInput, CallableName, CallableOutput } from '@waystamp/doma
 import type { User } from '@waystamp/domain/records';
 import { requireMediaStore } from '../requireMediaStore';
 import type { SessionContext } from '../session/context';
+import { getCallableTimeout } from '../timeout';
 
 type ProfileFields = Partial<Pick<User, 'phone' | 'default_currency' | 'push_enabled'>>;
 
@@ -29,7 +30,10 @@ export function createAccountCommands(context: SessionContext): AccountCommands 
   }
 
   const callServer: AccountCommands['callServer'] = async (name, input) => {
-    const reply = await server.request(({ backend }) => backend.callFunction(name, input));
+    const reply = await server.request(
+      ({ backend }) => backend.callFunction(name, input),
+      getCallableTimeout(name),
+    );
     storeReply(reply);
     return reply;
   };

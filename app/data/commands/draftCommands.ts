@@ -58,7 +58,7 @@ export function createDraftCommands(
   }
 
   async function discardDraft(type: ItemType, id: string): Promise<void> {
-    const { records } = store.getState();
+    const { records, completeQueryKeys } = store.getState();
     const remote = getCachedItem(records, type, id);
     const content = drafts.get(id)?.content ?? remote;
     if (!content) return;
@@ -67,12 +67,20 @@ export function createDraftCommands(
     }
     const draft = drafts.build(type, id, content);
     const baseRevision = Math.max(draft.baseRevision, remote?.revision ?? 0);
+    const fileQuery = queries.attachments({ id, owner_id: userId });
+    const discardsEarlierFiles = !completeQueryKeys.has(fileQuery.key);
     const discardedFileIds = [
-      ...selectCachedRecords(records, queries.attachments({ id, owner_id: userId })),
+      ...selectCachedRecords(records, fileQuery),
       ...fileChanges.list(id).map(({ attachment }) => attachment),
     ].map((attachment) => attachment.id);
     await Promise.all([
-      drafts.save({ ...draft, baseRevision, isDiscarded: true, discardedFileIds }),
+      drafts.save({
+        ...draft,
+        baseRevision,
+        isDiscarded: true,
+        discardedFileIds,
+        discardsEarlierFiles,
+      }),
       ...fileChanges.listUploads(id).map(({ attachment }) => fileChanges.addRemoval(attachment)),
     ]);
     const wasNeverSent = baseRevision === 0 && draft.sentContents.length === 0;

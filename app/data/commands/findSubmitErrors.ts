@@ -1,10 +1,30 @@
-import type { Attachment, Expense, Trip } from '@waystamp/domain/records';
-import { validateExpense, type FieldErrors } from '@waystamp/domain/validation';
+import type { Attachment, Expense, ExpenseContent, Trip } from '@waystamp/domain/records';
+import {
+  validateExpense,
+  type ExpenseContext,
+  type FieldErrors,
+} from '@waystamp/domain/validation';
 import { selectCachedRecords } from '../cache/query';
 import type { SessionContext } from '../session/context';
-import { buildAttachmentViews } from '../views/attachmentsView';
+import { buildAttachmentViews, type AttachmentView } from '../views/attachmentsView';
 
 const LOST_FILE_MESSAGE = 'A document is no longer on this device. Remove it and pick it again.';
+
+/** Like `validateExpense`, but a waiting upload counts as ready and a lost file is an error. */
+export function validateExpenseDraft(
+  content: ExpenseContent,
+  {
+    attachments,
+    ...references
+  }: Omit<ExpenseContext, 'attachments'> & { attachments: readonly AttachmentView[] },
+): FieldErrors {
+  const errors = validateExpense(content, {
+    ...references,
+    attachments: attachments.map((view) => ({ ...view, uploaded: view.state !== 'elsewhere' })),
+  });
+  const hasLostFile = attachments.some(({ state }) => state === 'lost');
+  return hasLostFile ? { ...errors, documents: LOST_FILE_MESSAGE } : errors;
+}
 
 async function loadTrip(
   { store, server }: SessionContext,
@@ -40,12 +60,10 @@ export async function findSubmitErrors(
     loadAttachments(context, expense),
   ]);
   const views = buildAttachmentViews(expense.id, storedAttachments, fileChanges, uploadStates);
-  const errors = validateExpense(expense, {
+  return validateExpenseDraft(expense, {
     trip,
     category:
       expense.category_id === null ? undefined : records.categories.get(expense.category_id),
-    attachments: views.map((view) => ({ ...view, uploaded: view.state !== 'elsewhere' })),
+    attachments: views,
   });
-  const hasLostFile = views.some(({ state }) => state === 'lost');
-  return hasLostFile ? { ...errors, documents: LOST_FILE_MESSAGE } : errors;
 }

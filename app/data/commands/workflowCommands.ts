@@ -9,6 +9,7 @@ import {
 import { isEditable } from '@waystamp/domain/transitions';
 import { findLengthErrors, hasErrors, type FieldErrors } from '@waystamp/domain/validation';
 import { getCachedItem } from '../cache/recordCache';
+import { hasContent, pickContent } from '../drafts/draft';
 import { FailureError, toFailure, type Failure } from '../failure';
 import { requireMediaStore } from '../requireMediaStore';
 import { getUtcOffsetMinutes } from '../session/clock';
@@ -55,7 +56,7 @@ export function createWorkflowCommands(
     comment: string | null,
   ): Promise<Item> {
     const { item_type: itemType, id: itemId, revision } = version;
-    const requestId = await getRequestId(`${itemId}/${revision}/${action}`);
+    const requestId = await getRequestId(`${itemId}/${revision}/${action}/${comment ?? ''}`);
     const input = { requestId, itemType, itemId, action, revision, comment };
     try {
       const { item } = await server.request(({ backend }) =>
@@ -97,9 +98,16 @@ export function createWorkflowCommands(
   async function prepareVersion(type: ItemType, id: string): Promise<ItemVersion> {
     const seenRevision = Math.max(1, drafts.getBaseRevision(type, id));
     const seenTransitionCount = countTransitions(type, id);
+    const seenContent =
+      drafts.get(id)?.content ?? getCachedItem(store.getState().records, type, id);
     const unpin = drafts.pinRevision(type, id);
     try {
       await flushLocalChanges(type, id);
+      // The user may have typed on while files were uploading.
+      const item = getCachedItem(store.getState().records, type, id);
+      if (item && seenContent && !hasContent(item, pickContent(type, seenContent))) {
+        throw new FailureError({ reason: 'stale_revision' });
+      }
       const isOutdated = countTransitions(type, id) !== seenTransitionCount;
       const revision = isOutdated ? seenRevision : drafts.getBaseRevision(type, id);
       if (revision === 0) throw new FailureError({ reason: 'not_found' });

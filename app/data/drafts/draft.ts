@@ -24,8 +24,10 @@ export interface Draft {
   /** Contents sent since `baseRevision`. They identify an own write whose reply was lost. */
   sentContents: Content[];
   isDiscarded: boolean;
-  /** The attachments that the device knew of at the discard. No other one may be deleted. */
+  /** The attachments that the device knew of at the discard. */
   discardedFileIds: string[];
+  /** The device had never loaded the attachments, so the discard covers all earlier ones. */
+  discardsEarlierFiles?: boolean;
   createdAt: Instant;
   updatedAt: Instant;
 }

@@ -38,6 +38,7 @@ export const draftSchema = z.object({
   sentContents: z.array(contentSchema),
   isDiscarded: z.boolean(),
   discardedFileIds: z.array(z.string()),
+  discardsEarlierFiles: z.boolean().optional(),
   createdAt: z.number(),
   updatedAt: z.number(),
 });

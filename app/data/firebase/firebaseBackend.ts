@@ -25,6 +25,9 @@ import { throwTranslatedError } from './translateError';
 // The sync worker has its own backoff; the SDK's five attempts would only delay the failure.
 const TRANSACTION_OPTIONS = { maxAttempts: 2 };
 
+// Callers set their own deadlines; the SDK's 70 seconds would cut the longest ones short.
+const CALLABLE_OPTIONS = { timeout: 600_000 };
+
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseConnection): Backend {
   function buildQuery(query: Query, maxCount = Infinity): FirestoreQuery {
     return createFirestoreQuery(
@@ -63,7 +66,11 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
 
     async callFunction(name, input) {
       type Name = typeof name;
-      const callable = httpsCallable<CallableInput<Name>, CallableOutput<Name>>(functions, name);
+      const callable = httpsCallable<CallableInput<Name>, CallableOutput<Name>>(
+        functions,
+        name,
+        CALLABLE_OPTIONS,
+      );
       const { data } = await callable(input).catch(throwTranslatedError);
       return data;
     },

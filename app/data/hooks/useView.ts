@@ -16,7 +16,8 @@ export function useView<Value>(view: View<Value>): Value {
   const { store, subscriptions } = useSession();
   useEffect(() => {
     const releases = view.queries.map(subscriptions.retain);
-    return () => releases.forEach((release) => release());
+    // Deferred, so that a component that mounts in the same commit takes over a live listener.
+    return () => void Promise.resolve().then(() => releases.forEach((release) => release()));
   }, [subscriptions, view]);
   return useStore(store, view.select);
 }

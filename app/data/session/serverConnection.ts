@@ -2,6 +2,13 @@ import { FailureError, throwAsFailure, toFailure } from '../failure';
 import type { Services } from '../services';
 import { REQUEST_TIMEOUT_MS, withTimeout } from '../timeout';
 import { computeToday } from './clock';
+import {
+  computeTransferTimeout,
+  getProbeInterval,
+  getProbeTimeout,
+  NETWORK_RESTART_TIMEOUT_MS,
+  SLOW_REQUEST_MS,
+} from './connectionTimings';
 import type { BaseContext } from './context';
 
 type Operation<Result> = (services: Services) => Promise<Result>;
@@ -10,7 +17,7 @@ type Operation<Result> = (services: Services) => Promise<Result>;
 export interface ServerConnection {
   start: () => void;
   /** Rejects as `unreachable` when offline, after a timeout and when the session stops. */
-  request: <Result>(operation: Operation<Result>) => Promise<Result>;
+  request: <Result>(operation: Operation<Result>, timeoutMs?: number) => Promise<Result>;
   /** Like `request`, but it outlasts a failed probe, which a large file on a slow link can cause. */
   transfer: <Result>(sizeBytes: number, operation: Operation<Result>) => Promise<Result>;
   /** Settles as `operation` does, or rejects as soon as the server is unreachable. */
@@ -21,14 +28,6 @@ export interface ServerConnection {
   diagnoseFailure: () => void;
 }
 
-/** Long enough for a cold start of the function. */
-const PROBE_TIMEOUT_MS = 8000;
-const ONLINE_PROBE_INTERVAL_MS = 30_000;
-const OFFLINE_PROBE_INTERVAL_MS = 1200;
-const SLOW_REQUEST_MS = 2000;
-const NETWORK_RESTART_TIMEOUT_MS = 500;
-const MIN_TRANSFER_BYTES_PER_MS = 16;
-
 export function createServerConnection({
   auth,
   store,
@@ -37,11 +36,12 @@ export function createServerConnection({
 }: BaseContext): ServerConnection {
   const requestAborts = new Set<() => void>();
   const transferAborts = new Set<() => void>();
-  const probeTimer = scope.createTimer(() => void checkSession());
+  const probeTimer = scope.createTimer(() => void runProbe());
   let isNetworkUp = true;
   let isForeground = true;
   let activeProbeCount = 0;
   let probeReplyCount = 0;
+  let failedProbeCount = 0;
 
   function abortAll(aborts: Set<() => void>): void {
     for (const abort of aborts) abort();
@@ -50,7 +50,7 @@ export function createServerConnection({
   function scheduleProbe(): void {
     if (!isNetworkUp || !isForeground) return probeTimer.cancel();
     const { isOnline } = store.getState();
-    probeTimer.restart(isOnline ? ONLINE_PROBE_INTERVAL_MS : OFFLINE_PROBE_INTERVAL_MS);
+    probeTimer.restart(getProbeInterval(isOnline, failedProbeCount));
   }
 
   function setOnline(isOnline: boolean): void {
@@ -75,16 +75,20 @@ export function createServerConnection({
 
   async function probeServer(): Promise<void> {
     const { backend } = await withTimeout(loadServices());
-    const reply = await withTimeout(backend.callFunction('checkSession', {}), PROBE_TIMEOUT_MS);
+    const timeoutMs = getProbeTimeout(transferAborts.size > 0);
+    const reply = await withTimeout(backend.callFunction('checkSession', {}), timeoutMs);
     probeReplyCount += 1;
+    failedProbeCount = 0;
     const clockOffsetMs = reply.serverTime - Date.now();
     store.setState({ clockOffsetMs, today: computeToday(clockOffsetMs) });
     if (store.getState().isOnline || scope.isClosed()) return;
+    // A transfer that began before the outage would hang until its timeout.
+    abortAll(transferAborts);
     await Promise.allSettled([withTimeout(backend.restartNetwork(), NETWORK_RESTART_TIMEOUT_MS)]);
   }
 
   // Probes overlap: behind a captive portal one may hang long after the server is reachable again.
-  async function checkSession(): Promise<void> {
+  async function runProbe(): Promise<void> {
     scheduleProbe();
     if (!isNetworkUp) return;
     const replyCountAtStart = probeReplyCount;
@@ -93,11 +97,17 @@ export function createServerConnection({
       await probeServer();
       setOnline(isNetworkUp);
     } catch (error) {
+      failedProbeCount += 1;
       endSessionIfRefused(error);
       if (probeReplyCount === replyCountAtStart) setOnline(false);
     } finally {
       activeProbeCount -= 1;
     }
+  }
+
+  function checkSession(): Promise<void> {
+    failedProbeCount = 0;
+    return runProbe();
   }
 
   function diagnoseFailure(): void {
@@ -130,11 +140,14 @@ export function createServerConnection({
     });
   }
 
-  async function request<Result>(operation: Operation<Result>): Promise<Result> {
+  async function request<Result>(
+    operation: Operation<Result>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<Result> {
     const slowRequestTimer = scope.createTimer(diagnoseFailure);
     slowRequestTimer.restart(SLOW_REQUEST_MS);
     try {
-      return await runAbortable(requestAborts, operation, REQUEST_TIMEOUT_MS);
+      return await runAbortable(requestAborts, operation, timeoutMs);
     } catch (error) {
       endSessionIfRefused(error);
       const { reason } = toFailure(error);
@@ -169,9 +182,15 @@ export function createServerConnection({
       diagnoseFailure();
     },
     request,
-    transfer(sizeBytes, operation) {
-      const timeoutMs = REQUEST_TIMEOUT_MS + sizeBytes / MIN_TRANSFER_BYTES_PER_MS;
-      return runAbortable(transferAborts, operation, timeoutMs);
+    async transfer(sizeBytes, operation) {
+      const result = await runAbortable(
+        transferAborts,
+        operation,
+        computeTransferTimeout(sizeBytes),
+      );
+      // If the transfer starved a probe, the next step would be refused and the file sent again.
+      if (!store.getState().isOnline) await checkSession();
+      return result;
     },
     runWhileOnline: (operation) => runAbortable(requestAborts, operation),
     checkSession,

@@ -1,8 +1,13 @@
-import { ITEM_COLLECTIONS, type Item } from '@waystamp/domain/records';
+import { ITEM_COLLECTIONS, type Attachment, type Item } from '@waystamp/domain/records';
 import { selectCachedRecords } from '../cache/query';
 import { isBasedOn, type Draft } from '../drafts/draft';
 import type { SessionContext } from '../session/context';
 import { syncFiles } from './syncFiles';
+
+function isCoveredByDiscard({ id, created_at }: Attachment, draft: Draft): boolean {
+  const isEarlier = created_at < draft.updatedAt;
+  return draft.discardedFileIds.includes(id) || (isEarlier && draft.discardsEarlierFiles === true);
+}
 
 /** Resolves to false, and removes no stored file, if there is one that the user has not seen. */
 async function removeExpenseFiles(context: SessionContext, draft: Draft): Promise<boolean> {
@@ -10,7 +15,7 @@ async function removeExpenseFiles(context: SessionContext, draft: Draft): Promis
   await syncFiles(context, draft.id);
   const query = queries.attachments({ id: draft.id, owner_id: userId });
   const fetched = await server.request(({ backend }) => backend.fetchRecords(query, Infinity));
-  if (fetched.some(({ id }) => !draft.discardedFileIds.includes(id))) return false;
+  if (!fetched.every((attachment) => isCoveredByDiscard(attachment, draft))) return false;
   // An open listener may answer the fetch, and may not have seen this device's last upload yet.
   const cached = selectCachedRecords(store.getState().records, query);
   // Stored removals are completed even if the discard is interrupted and then cancelled.

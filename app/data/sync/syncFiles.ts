@@ -61,13 +61,17 @@ async function uploadFile(context: SessionContext, upload: Upload): Promise<void
 async function removeStoredFile(context: SessionContext, attachment: Attachment): Promise<void> {
   const { id } = attachment;
   // The loop repeats only if another device completes the upload between two steps.
-  while (await setUploaded(context, id, false)) {
-    await removeFromMediaStore(context, attachment);
-    const keptRecord = await transactAttachment(context, id, (current) =>
+  let record: Attachment | undefined;
+  do {
+    record = await setUploaded(context, id, false);
+    // Without a record there can still be a file, if another device deleted it during the upload.
+    if (record || context.store.getState().services?.mediaStore) {
+      await removeFromMediaStore(context, attachment);
+    }
+    record &&= await transactAttachment(context, id, (current) =>
       current?.uploaded ? current : undefined,
     );
-    if (!keptRecord) break;
-  }
+  } while (record);
   await context.fileCache.remove(id);
 }
 

@@ -13,16 +13,16 @@ export interface SyncWorker {
 
 /** Firestore sustains about one write a second to a document. */
 const TYPING_DELAY_MS = 1000;
+const MAX_PARALLEL_UPLOADS = 2;
 const MIN_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 export function startSyncWorker(context: SessionContext): SyncWorker {
-  const { store, scope, drafts } = context;
+  const { store, scope, drafts, fileChanges } = context;
   const runs = new Map<string, Promise<unknown>>();
   const failureCounts = new Map<string, number>();
   const backoffTimers = new Map<string, Timer>();
-  const passTimer = scope.createTimer(() => void runPass());
-  let isPassRunning = false;
+  const passTimer = scope.createTimer(runPass);
   let isPassQueued = false;
 
   /** Returns the type, by id, of each item with a change that can be sent. */
@@ -37,7 +37,10 @@ export function startSyncWorker(context: SessionContext): SyncWorker {
       const { id, expense_id } = attachment;
       const canUpload = state.services?.mediaStore && state.uploadStates.get(id) !== 'lost';
       const isRefused = state.refusedDraftIds.has(expense_id) && drafts.isInConflict(expense_id);
-      if (!isRefused && (kind === 'removal' || canUpload)) items.set(expense_id, 'expense');
+      const draft = drafts.get(expense_id);
+      const cannotBeCreated = draft?.baseRevision === 0 && !fitsLengthLimits(draft);
+      if (isRefused || cannotBeCreated) continue;
+      if (kind === 'removal' || canUpload) items.set(expense_id, 'expense');
     }
     return items;
   }
@@ -61,19 +64,24 @@ export function startSyncWorker(context: SessionContext): SyncWorker {
       throw error;
     } finally {
       if (runs.get(id) === run) runs.delete(id);
+      if (isPassQueued) passTimer.restart(0);
     }
   }
 
-  async function runPass(): Promise<void> {
-    isPassQueued = isPassRunning;
-    if (isPassRunning) return;
-    isPassRunning = true;
+  function hasUploads(id: string): boolean {
+    return fileChanges.listUploads(id).length > 0;
+  }
+
+  /** Starts items independently, so that a slow upload holds up no other item's text. */
+  function runPass(): void {
+    isPassQueued = false;
+    if (!store.getState().isOnline) return;
     for (const [id, type] of findPendingItems()) {
-      if (!store.getState().isOnline || scope.isClosed()) break;
-      if (!backoffTimers.has(id)) await Promise.allSettled([flushItem(type, id)]);
+      if (backoffTimers.has(id)) continue;
+      const isAtUploadLimit = [...runs.keys()].filter(hasUploads).length >= MAX_PARALLEL_UPLOADS;
+      if (runs.has(id) || (isAtUploadLimit && hasUploads(id))) isPassQueued = true;
+      else void Promise.allSettled([flushItem(type, id)]);
     }
-    isPassRunning = false;
-    if (isPassQueued) passTimer.restart(0);
   }
 
   function wake(id?: string): void {

@@ -39,7 +39,8 @@ export function createAttachmentsView(
   context: SessionContext,
   expense: ExpenseReference,
 ): View<ListState<AttachmentView>> {
-  const list = createListView(context, [context.queries.attachments(expense)]);
+  const query = context.queries.attachments(expense);
+  const list = createListView(context, [query]);
   const stabilize = createStabilizer<ListState<AttachmentView>>(isDeepEqual);
   const stabilizeItems = createStabilizer<AttachmentView[]>(isDeepEqual);
   const getItems = memoizeOne((...inputs: Parameters<typeof buildAttachmentViews>) =>
@@ -56,6 +57,12 @@ export function createAttachmentsView(
     queries: list.queries,
     select(state) {
       const stored = list.select(state);
+      // The owner may have replaced a receipt since a reviewer cached it.
+      const listenerStatus = state.listeners.get(query.key)?.status ?? 'pending';
+      if (expense.owner_id !== context.userId && state.isOnline && listenerStatus !== 'live') {
+        const status = listenerStatus === 'pending' ? 'loading' : 'error';
+        return stabilize({ ...stored, items: [], status });
+      }
       const items = getItems(expense.id, stored.items, state.fileChanges, state.uploadStates);
       const status = items.length > 0 || isUnsent(state) ? 'ready' : stored.status;
       return stabilize({ ...stored, items, status });

@@ -1,6 +1,7 @@
 import { buildDocument, buildExpenseContent, decodeText } from './support/records';
 import {
   advanceTime,
+  approver,
   getFailureReason,
   mountAttachments,
   reconnect,
@@ -190,4 +191,29 @@ describe('without a MediaStore', () => {
     const submission = device.commands.submitItem('expense', 'expense');
     expect(await getFailureReason(submission)).toBe('media_store_missing');
   });
+});
+
+test("a reviewer's cached documents are not shown online until the server confirms them", async () => {
+  await attach(await startDevice(), 'taxi');
+  const reviewerDevice = await startDevice(approver);
+  const getAttachments = mountAttachments(reviewerDevice, 'expense');
+  await advanceTime();
+  expect(getAttachments().items).toHaveLength(1);
+  getAttachments.unmount();
+
+  expect(mountAttachments(reviewerDevice, 'expense')()).toMatchObject({
+    items: [],
+    status: 'loading',
+  });
+});
+
+test('removing a document whose record another device deleted removes its file too', async () => {
+  const device = await startDevice();
+  device.network.injectOnce('put', 'lostReply');
+  const [{ id }] = (await attach(device, 'taxi'))();
+  server.delete('attachments', id);
+  await device.commands.removeAttachment('expense', id);
+  await advanceTime();
+
+  expect(listStoredTexts()).toEqual([]);
 });

@@ -137,3 +137,16 @@ test('typing survives an expired sign-in', async () => {
 
   expect(server.list('travelRequests')).toMatchObject([{ purpose: 'Typed' }]);
 });
+
+test('a retry after Auth failed does not spend the code again', async () => {
+  const backend = createMemoryBackend(server);
+  jest.spyOn(backend, 'signIn').mockRejectedValueOnce(new FailureError({ reason: 'unreachable' }));
+  const handler = jest.spyOn(server.handlers, 'verifySignInCode');
+  const auth = createAuthController(async () => ({ backend }), new MemoryStorage());
+  const { challengeId } = await auth.requestCode(employee.email);
+  const verifyCode = () => auth.verifyCode(challengeId, server.mailedCodes.get(employee.email));
+  await verifyCode().catch(verifyCode);
+
+  expect(auth.store.getState().status).toBe('signedIn');
+  expect(handler).toHaveBeenCalledTimes(1);
+});

@@ -111,3 +111,25 @@ test("today follows the server's clock when the device's is wrong", async () => 
 
   expect((await startDevice()).state.today).toBe('2027-06-15');
 });
+
+test('an announcement to a large organization may take minutes', async () => {
+  const device = await startDevice();
+  server.handlers.sendAnnouncement = () =>
+    new Promise((resolve) => setTimeout(resolve, 300_000, { recipientCount: 4000 }));
+  const reply = device.commands.callServer('sendAnnouncement', {});
+  await advanceTime(300_000);
+
+  expect(await reply).toEqual({ recipientCount: 4000 });
+});
+
+test('in a long outage the server is probed four times a minute', async () => {
+  await startDevice();
+  const handler = jest
+    .spyOn(server.handlers, 'checkSession')
+    .mockRejectedValue(new Error('Outage'));
+  await advanceTime(300_000);
+  handler.mockClear();
+  await advanceTime(60_000);
+
+  expect(handler).toHaveBeenCalledTimes(4);
+});

@@ -36,11 +36,12 @@ describe('with a short history', () => {
     expect(mountCounts(await startDevice())().drafts).toBe(0);
   });
 
-  test('a notification read offline is counted at once and sent on reconnection', async () => {
+  test('a notification read offline is counted at once and sent after a restart', async () => {
     server.put('notifications', buildNotification(employee, { id: 'notification' }));
     const device = await startOfflineDevice();
     device.commands.markNotificationRead('notification');
     expect(mountCounts(device)().unread).toBe(0);
+    await device.restart();
     await reconnect(device);
 
     expect(server.get('notifications', 'notification').read).toBe(true);

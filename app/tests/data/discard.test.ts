@@ -103,3 +103,11 @@ test('a returned item cannot be discarded', async () => {
   const discard = device.commands.discardDraft('expense', 'expense');
   expect(await getFailureReason(discard)).toBe('invalid_transition');
 });
+
+test('a discard covers earlier files that the device never loaded', async () => {
+  server.put('expenses', buildExpense(employee, { id: 'expense' }));
+  await (await startDevice()).commands.addAttachment('expense', buildDocument());
+  await reconnect(await discardOffline());
+
+  expect([...server.list('expenses'), ...server.files]).toEqual([]);
+});

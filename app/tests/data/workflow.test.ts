@@ -187,6 +187,15 @@ describe('a decision', () => {
     expect(listActions()).toEqual(['submit', 'approve']);
   });
 
+  test('that is repeated with another comment does not report success', async () => {
+    const device = await startDevice(approver);
+    device.network.injectOnce('transitionItem', 'lostReply');
+    await getFailureReason(device.commands.applyAction(trip, 'return', 'First'));
+
+    const retry = device.commands.applyAction(trip, 'return', 'Second');
+    expect(await getFailureReason(retry)).toBe('already_decided');
+  });
+
   test('that comes second fails, and the store then holds the first', async () => {
     const [firstDevice, secondDevice] = [await startDevice(approver), await startDevice(admin)];
     server.listeners.clear();

@@ -115,6 +115,10 @@ export const discardDraft: Step = async ({ world, client, pick }) => {
     ...listTokens(device.getDraftState(item_type, id).conflict?.remote),
     ...listFileTokens(world, listAttachments(client, id)),
   ]);
+  const fileQuery = device.session.queries.attachments(item);
+  if (!device.state.completeQueryKeys.has(fileQuery.key)) {
+    world.model.recordGivenUp(id, [...world.fileTokens.values()]);
+  }
   await device.commands.discardDraft(item_type, id);
   return true;
 };

@@ -131,7 +131,13 @@ export class Environment {
 
   async startDevice(user: User, wrapBackend = (backend: Backend) => backend): Promise<TestDevice> {
     const backend = wrapBackend(this.createBackend());
-    const { mediaStore } = this.media;
+    // As the MediaStore contract requires, `put` is refused without an attachment record.
+    const put = async (expenseId, file) => {
+      const { exists } = await this.firestore.doc(`attachments/${file.id}`).get();
+      if (!exists) throw new Error(`No attachment record has the id ${file.id}`);
+      return this.media.mediaStore.put(expenseId, file);
+    };
+    const mediaStore = { ...this.media.mediaStore, put };
     const device = new TestDevice({ backend, mediaStore, pushGateway: undefined });
     this.devices.push(device);
     await device.start();
