@@ -24,6 +24,23 @@ async function removeExpenseFiles(context: SessionContext, draft: Draft): Promis
   return true;
 }
 
+/**
+ * Another device can finish an upload between the file check and the deletion. The rules refuse
+ * uploads to a deleted expense, so a check after the deletion misses none.
+ */
+async function hasUploadedFile(
+  { userId, server, queries }: SessionContext,
+  id: string,
+): Promise<boolean> {
+  const query = queries.attachments({ id, owner_id: userId });
+  const records = await server.request(async ({ backend }) => {
+    // An open listener may answer the query with records that are already deleted.
+    const candidates = await backend.fetchRecords(query, Infinity);
+    return Promise.all(candidates.map((record) => backend.fetchRecord('attachments', record.id)));
+  });
+  return records.some((record) => record?.uploaded);
+}
+
 /** Deletes a discarded item, files first. A change made on another device cancels the discard. */
 export async function syncDiscard(context: SessionContext, draft: Draft): Promise<void> {
   const { server, subscriptions, drafts } = context;
@@ -38,5 +55,13 @@ export async function syncDiscard(context: SessionContext, draft: Draft): Promis
     );
   }
   subscriptions.storeRecord(collection, draft.id, remote);
-  if (drafts.get(draft.id) === draft) await drafts.remove(draft.id);
+  const mustRestore =
+    !remote && draft.type === 'expense' && (await hasUploadedFile(context, draft.id));
+  if (drafts.get(draft.id) !== draft) return;
+  if (!mustRestore) return drafts.remove(draft.id);
+  await drafts.save({
+    ...drafts.build(draft.type, draft.id, draft.content),
+    baseRevision: 0,
+    sentContents: [],
+  });
 }

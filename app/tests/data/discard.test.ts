@@ -111,3 +111,16 @@ test('a discard covers earlier files that the device never loaded', async () => 
 
   expect([...server.list('expenses'), ...server.files]).toEqual([]);
 });
+
+test('a receipt that another device uploads during a discard restores the draft', async () => {
+  const device = await discardOffline();
+  const otherDevice = await startDevice();
+  jest.spyOn(device.services.backend, 'fetchRecords').mockImplementationOnce(async () => {
+    await otherDevice.commands.addAttachment('expense', buildDocument());
+    return new Promise((resolve) => setTimeout(resolve, 500, []));
+  });
+  await reconnect(device);
+
+  expect(server.list('expenses')).toMatchObject([{ id: 'expense', merchant: 'Taxi' }]);
+  expect(server.list('attachments')).toMatchObject([{ expense_id: 'expense', uploaded: true }]);
+});
