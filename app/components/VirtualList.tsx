@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { CardSegment, Divider } from './Card';
 import { ContentColumn } from './Screen';
@@ -14,6 +14,8 @@ export interface VirtualListProps<Item> {
   /** Set when `renderItem` draws its own card. */
   hasSeparateRows?: boolean;
   header?: ReactNode;
+  /** The number of rows in the first frame. Lower it if `header` fills much of the screen. */
+  initialRowCount?: number;
   footer?: ReactNode;
   onEndReached?: () => void;
   onRefresh?: () => Promise<void>;
@@ -40,6 +42,33 @@ function groupItems<Item>(
   }));
 }
 
+function EntryRow<Item>({
+  item,
+  isFirst,
+  isLast,
+  renderItem,
+  renderGroupTitle,
+  hasSeparateRows,
+}: Entry<Item> &
+  Pick<
+    VirtualListProps<Item>,
+    'renderItem' | 'renderGroupTitle' | 'hasSeparateRows'
+  >): ReactElement {
+  if (hasSeparateRows) return <ContentColumn paddingBottom="md">{renderItem(item)}</ContentColumn>;
+  return (
+    <ContentColumn paddingBottom={isLast ? 'lg' : 0}>
+      {isFirst && renderGroupTitle && <Column paddingBottom="sm">{renderGroupTitle(item)}</Column>}
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {renderItem(item)}
+        {!isLast && <Divider />}
+      </CardSegment>
+    </ContentColumn>
+  );
+}
+
+// `memo` drops the type parameter.
+const MemoizedEntryRow = memo(EntryRow) as typeof EntryRow;
+
 /**
  * A list of any length whose rows are drawn as cards. Rows are windowed but not recycled, because
  * recycling makes the keyboard and screen-reader order differ from the visual order.
@@ -51,6 +80,7 @@ export function VirtualList<Item extends { id: string }>({
   renderGroupTitle,
   hasSeparateRows = false,
   header,
+  initialRowCount = WINDOWING.initialNumToRender,
   footer,
   onEndReached,
   onRefresh,
@@ -59,20 +89,14 @@ export function VirtualList<Item extends { id: string }>({
   const entries = useMemo(() => groupItems(items, getGroupKey), [items, getGroupKey]);
 
   const renderEntry = useCallback(
-    ({ item: { item, isFirst, isLast } }: { item: Entry<Item> }) =>
-      hasSeparateRows ? (
-        <ContentColumn paddingBottom="md">{renderItem(item)}</ContentColumn>
-      ) : (
-        <ContentColumn paddingBottom={isLast ? 'lg' : 0}>
-          {isFirst && renderGroupTitle && (
-            <Column paddingBottom="sm">{renderGroupTitle(item)}</Column>
-          )}
-          <CardSegment isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
-            {!isLast && <Divider />}
-          </CardSegment>
-        </ContentColumn>
-      ),
+    ({ item: entry }: { item: Entry<Item> }) => (
+      <MemoizedEntryRow
+        {...entry}
+        renderItem={renderItem}
+        renderGroupTitle={renderGroupTitle}
+        hasSeparateRows={hasSeparateRows}
+      />
+    ),
     [hasSeparateRows, renderGroupTitle, renderItem],
   );
 
@@ -84,6 +108,7 @@ export function VirtualList<Item extends { id: string }>({
   return (
     <FlatList
       {...WINDOWING}
+      initialNumToRender={initialRowCount}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.item.id}

@@ -14,6 +14,7 @@ import { usePushTaps } from '../tabs/push/usePushTaps';
 import { TripsScreen } from '../tabs/trips/TripsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <TabBar

@@ -108,3 +108,13 @@ test('a dialog holds the focus, and Escape returns it to the opening button', as
   await page.keyboard.press('Escape');
   await expect(getButton(page, 'Return')).toBeFocused();
 });
+
+test('the Tab key skips the controls of a hidden tab', async ({ organization, openAs }) => {
+  const page = await openAs(organization.employee);
+  await getTab(page, 'Expenses').click();
+  await getButton(page, 'New expense').focus();
+
+  await page.keyboard.press('Shift+Tab');
+
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+});

@@ -1,22 +1,17 @@
 import type { Expense, ExpenseContent } from '@waystamp/domain/records';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { DateField } from '../../components/form/DateField';
-import { FieldRow } from '../../components/form/Field';
 import { FormField } from '../../components/form/FormField';
-import { TextField } from '../../components/form/TextField';
 import { showToast } from '../../components/Toast';
 import { createId } from '../../data/createId';
 import { useDraftState } from '../../data/hooks/drafts';
 import { useCurrentUser, useToday } from '../../data/hooks/session';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DocumentsField } from '../documents/DocumentsField';
-import { AmountFields } from '../editor/AmountFields';
 import { EditorLayout } from '../editor/EditorLayout';
 import { useDraftEditor } from '../editor/useDraftEditor';
-import { DraftWarnings } from './DraftWarnings';
+import { ExpenseFields } from './ExpenseFields';
 import { toExpenseContent, toExpenseFormValues, type ExpenseDefaults } from './expenseFormValues';
-import { CategoryField, TripField } from './ExpenseSelectFields';
 import { useExpenseValidation } from './useExpenseValidation';
 
 interface Props {
@@ -81,35 +76,7 @@ export function ExpenseForm({ id, title, initialExpense, initialContent }: Props
           />
         )}
       </FormField>
-      <AmountFields label="Amount" />
-      <FormField control={control} name="merchant">
-        {(field) => (
-          <TextField {...field} label="Merchant" autoCapitalize="words" autoCorrect={false} />
-        )}
-      </FormField>
-      <FieldRow>
-        <FormField control={control} name="category_id">
-          {(field) => <CategoryField {...field} label="Category" />}
-        </FormField>
-        <FormField control={control} name="spent_on">
-          {(field) => <DateField {...field} label="Date" initialDate={today} />}
-        </FormField>
-      </FieldRow>
-      <DraftWarnings id={id} control={control} />
-      <FormField control={control} name="trip_id">
-        {(field) => <TripField {...field} label="Trip" />}
-      </FormField>
-      <FormField control={control} name="description">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Description"
-            labelNote="optional"
-            multiline
-            style={{ minHeight: 64 }}
-          />
-        )}
-      </FormField>
+      <ExpenseFields id={id} control={control} />
       {initialExpense?.status !== 'returned' && !isPreparing && <AddAnotherButton id={id} />}
     </EditorLayout>
   );

@@ -59,6 +59,7 @@ function TripExpenses({ tripId, children }: PropsWithChildren<{ tripId: string }
     <PagedList
       list={expenses}
       header={children}
+      initialRowCount={1}
       renderItem={renderExpenseRow}
       renderGroupTitle={renderExpensesTitle}
       emptyState={null}

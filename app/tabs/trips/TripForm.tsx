@@ -1,40 +1,10 @@
-import { COUNTRIES } from '@waystamp/domain/countries';
 import type { Trip } from '@waystamp/domain/records';
-import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { DateField } from '../../components/form/DateField';
-import { FieldRow } from '../../components/form/Field';
-import { FormField } from '../../components/form/FormField';
-import { moveRecentFirst } from '../../components/form/searchOptions';
-import { SelectField, type SelectControlProps } from '../../components/form/SelectField';
-import { SwitchRow } from '../../components/form/SwitchRow';
-import { TextField } from '../../components/form/TextField';
-import { useTrips } from '../../data/hooks/items';
+import type { ReactElement } from 'react';
 import { useCurrentUser, useToday } from '../../data/hooks/session';
-import { AmountFields } from '../editor/AmountFields';
 import { EditorLayout } from '../editor/EditorLayout';
 import { useDraftEditor } from '../editor/useDraftEditor';
-import { TRANSPORT_STYLES } from '../items/itemLabels';
+import { TripFields } from './TripFields';
 import { toTripContent, toTripFormValues, validateTripForm } from './tripFormValues';
-
-const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name, otherNames }) => ({
-  id: code,
-  label: name,
-  keywords: [code, ...otherNames].join(' '),
-}));
-
-function CountryField(fieldProps: SelectControlProps): ReactElement {
-  const trips = useTrips({}).items;
-  const [options] = useState(() =>
-    moveRecentFirst(
-      COUNTRY_OPTIONS,
-      trips.map((trip) => trip.dest_country),
-    ),
-  );
-  return <SelectField {...fieldProps} options={options} />;
-}
 
 interface Props {
   id: string;
@@ -52,49 +22,10 @@ export function TripForm({ id, title, initialTrip }: Props): ReactElement {
     toContent: toTripContent,
     validate: (values) => validateTripForm(values, today),
   });
-  const { control } = editor.form;
-  const startDate = useWatch({ control, name: 'start_date' });
 
   return (
     <EditorLayout title={title} editor={editor} initialItem={initialTrip}>
-      <FormField control={control} name="purpose">
-        {(field) => (
-          <TextField
-            {...field}
-            label="Purpose"
-            enterKeyHint="next"
-            onSubmitEditing={() => editor.form.setFocus('dest_city')}
-          />
-        )}
-      </FormField>
-      <FieldRow>
-        <FormField control={control} name="dest_city">
-          {(field) => <TextField {...field} label="Destination city" autoCapitalize="words" />}
-        </FormField>
-        <FormField control={control} name="dest_country">
-          {(field) => <CountryField {...field} label="Country" />}
-        </FormField>
-      </FieldRow>
-      <FieldRow>
-        <FormField control={control} name="start_date">
-          {(field) => <DateField {...field} label="Start date" initialDate={today} />}
-        </FormField>
-        <FormField control={control} name="end_date">
-          {(field) => <DateField {...field} label="End date" initialDate={startDate ?? today} />}
-        </FormField>
-      </FieldRow>
-      <FormField control={control} name="transport">
-        {(field) => <ChoiceField {...field} label="Transport" choices={TRANSPORT_STYLES} />}
-      </FormField>
-      <Card borderRadius="control">
-        <FormField control={control} name="lodging">
-          {(field) => <SwitchRow {...field} label="Accommodation needed" />}
-        </FormField>
-      </Card>
-      <AmountFields label="Estimated cost" />
-      <FormField control={control} name="notes">
-        {(field) => <TextField {...field} label="Notes" labelNote="optional" multiline />}
-      </FormField>
+      <TripFields form={editor.form} />
     </EditorLayout>
   );
 }

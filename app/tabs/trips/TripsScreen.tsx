@@ -58,6 +58,7 @@ export function TripsScreen(): ReactElement {
     <PagedList
       list={trips}
       renderItem={renderTripRow}
+      initialRowCount={6}
       emptyState={<NoTrips status={status} />}
       header={
         <>
