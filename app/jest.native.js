@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@?tamagui',
   'standard-navigation',
+  'p-timeout',
 ];
 
 /** Builds the Jest project that runs the phone tests under one native preset. */
