@@ -5,7 +5,7 @@ import { FormField } from '../../components/form/FormField';
 import { showToast } from '../../components/Toast';
 import { createId } from '../../data/createId';
 import { useDraftState } from '../../data/hooks/drafts';
-import { useCurrentUser, useToday } from '../../data/hooks/session';
+import { useCurrentUser } from '../../data/hooks/session';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DocumentsField } from '../documents/DocumentsField';
 import { EditorLayout } from '../editor/EditorLayout';
@@ -35,7 +35,6 @@ function AddAnotherButton({ id }: { id: string }): ReactElement | null {
 }
 
 export function ExpenseForm({ id, title, initialExpense, initialContent }: Props): ReactElement {
-  const today = useToday();
   const expense = { id, owner_id: useCurrentUser().id };
   const { attachments, isLoading, validate } = useExpenseValidation(
     expense,
