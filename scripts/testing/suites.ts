@@ -12,6 +12,9 @@ import { runJest, runPlaywright, type TestCounts } from './runners';
 /** Jest projects that need a running stack. Apart from `release`, the others need nothing. */
 const EMULATOR_SUITES = ['functions', 'rules', 'sync', 'adapters'];
 
+/** Browser tests with this tag run first, before any other test has written to the backend. */
+const EMPTY_DATABASE_TAG = '@empty-database';
+
 const BUILDS = { dev: () => exportProject('dev'), release: buildRelease };
 const finishedBuilds = new Set(process.env.WAYSTAMP_REUSE_BUILD?.toLowerCase().split(/[\s,]+/));
 
@@ -58,10 +61,11 @@ export async function runAllSuites(): Promise<TestCounts[]> {
   ]);
   return [
     unitCounts,
+    await runBrowserSuite(addresses, chromiumPath, ['--grep', EMPTY_DATABASE_TAG]),
     await runJest(
       ['--maxWorkers=2', '--selectProjects', 'release', ...EMULATOR_SUITES],
       getStackEnvironment(addresses),
     ),
-    await runBrowserSuite(addresses, chromiumPath, []),
+    await runBrowserSuite(addresses, chromiumPath, ['--grep-invert', EMPTY_DATABASE_TAG]),
   ];
 }

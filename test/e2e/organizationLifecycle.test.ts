@@ -49,7 +49,7 @@ async function saveNewUser(page, { name, email, role, approverName }) {
   await expect(getText(page, `Welcome sent to ${email}`)).toBeVisible();
 }
 
-test('an organization goes from an empty database through a leaver to a purge', async ({
+test('an organization goes from an empty database through a leaver to a purge @empty-database', async ({
   openAs,
   allowErrors,
 }) => {

@@ -140,3 +140,9 @@ test('no copy of an accepted or refused file stays in the cache', async () => {
   await pickAndAttach({ 'lunch.jpg': await createJpeg(), 'broken.heic': createBrokenHeic() });
   expect(listFiles(Paths.cache)).toEqual([]);
 });
+
+test('a photo that the device cannot store is kept for another try', async () => {
+  const saveDocument = () => Promise.reject(new Error('ENOSPC'));
+  await pickAndAttach({ 'lunch.jpg': await createJpeg() }, { saveDocument });
+  expect(listFiles(Paths.cache)).toEqual(['lunch.jpg']);
+});
