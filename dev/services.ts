@@ -4,7 +4,6 @@ import { createFirebaseConnection } from '@waystamp/app/data/firebase/connection
 import { createFirebaseBackend } from '@waystamp/app/data/firebase/firebaseBackend';
 import type { Services } from '@waystamp/app/data/services';
 import { fileStorage } from '@waystamp/app/device/documents/fileStorage';
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { createLocalMediaStore } from './adapters/localMediaStore';
 import { createLocalPushGateway } from './adapters/localPushGateway';
@@ -26,18 +25,11 @@ async function getPushToken(userId: string): Promise<string> {
   return token;
 }
 
-/** The emulator keeps the listeners of an unloaded page, and runs them again on every write. */
-function disconnectOnUnload(firestore: Firestore): void {
-  addEventListener('pagehide', () => void disableNetwork(firestore));
-  addEventListener('pageshow', () => void enableNetwork(firestore));
-}
-
 export function createDevServices(): Services {
   const addresses = findAddresses();
   const connection = createFirebaseConnection(EMULATOR_OPTIONS);
   connectEmulators(connection, addresses);
   const { auth, firestore } = connection;
-  if (Platform.OS === 'web') disconnectOnUnload(firestore);
   const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
   return {
     backend: createFirebaseBackend(connection),

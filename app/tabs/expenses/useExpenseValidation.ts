@@ -1,6 +1,6 @@
 import type { Expense } from '@waystamp/domain/records';
-import { validateExpense } from '@waystamp/domain/validation';
 import type { FormErrors } from '../../components/form/createResolver';
+import { validateExpenseDraft } from '../../data/commands/findSubmitErrors';
 import { useAttachments, type AttachmentView } from '../../data/hooks/attachments';
 import { useCategories } from '../../data/hooks/directory';
 import { useItem, useTrips } from '../../data/hooks/items';
@@ -25,11 +25,10 @@ export function useExpenseValidation(
   const approvedTrips = useTrips({ status: 'approved' }).items;
 
   function validate(values: ExpenseFormValues): FormErrors {
-    const errors = validateExpense(toExpenseContent(values), {
+    const errors = validateExpenseDraft(toExpenseContent(values), {
       trip: [initialTrip.record, ...approvedTrips].find((trip) => trip?.id === values.trip_id),
       category: categories.items.find((category) => category.id === values.category_id),
-      // Submit waits for uploads, so one in progress is not a form error.
-      attachments: attachments.items.map((attachment) => ({ ...attachment, uploaded: true })),
+      attachments: attachments.items,
     });
     const { parseError } = readAmountInput(values.amountText, values.currency);
     return { ...errors, amountText: parseError ?? errors.amount };

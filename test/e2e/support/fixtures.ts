@@ -1,7 +1,13 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { createTestOrganization, type TestOrganization } from '@waystamp/dev/builders';
+import { endAbandonedListeners } from './abandonedListeners';
 import { createErrorLog } from './errorLog';
-import { trackListenerSessions } from './listenerSessions';
 import { signIn } from './signIn';
 
 /** `path` is the address to open, `/` by default. */
@@ -17,9 +23,19 @@ interface Fixtures {
   /** Declares the console errors that the test provokes. Any other error fails it. */
   allowErrors: (...patterns: RegExp[]) => void;
   errorLog: ReturnType<typeof createErrorLog>;
+  listenerCleanup: void;
 }
 
 export const test = base.extend<Fixtures>({
+  // An automatic fixture is torn down last, after every page has closed.
+  listenerCleanup: [
+    async ({}, provide) => {
+      await provide();
+      await endAbandonedListeners();
+    },
+    { auto: true },
+  ],
+
   async organization({}, provide) {
     await provide(await createTestOrganization());
   },
@@ -36,24 +52,20 @@ export const test = base.extend<Fixtures>({
 
   async context({ context, errorLog }, provide) {
     errorLog.watchContext(context);
-    const endListenerSessions = trackListenerSessions(context);
     await provide(context);
-    await context.close();
-    await endListenerSessions();
   },
 
   async openDevice({ browser, errorLog }, provide) {
-    const cleanups: (() => Promise<unknown>)[] = [];
+    const contexts: BrowserContext[] = [];
     await provide(async ({ path = '/', ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
-      const endListenerSessions = trackListenerSessions(context);
-      cleanups.push(() => context.close().then(endListenerSessions));
+      contexts.push(context);
       errorLog.watchContext(context);
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
+    await Promise.all(contexts.map((context) => context.close()));
   },
 
   async openAs({ openDevice }, provide) {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getAddresses } from '@waystamp/dev/addresses';
 import { normalizeEmail } from '@waystamp/domain/signIn';
+import { recordSignIn } from './abandonedListeners';
 
 interface Mail {
   subject: string;
@@ -26,6 +27,7 @@ export async function receiveCode(
   email: string,
   requestCode: () => Promise<unknown>,
 ): Promise<string> {
+  recordSignIn(email);
   const earlierCount = (await readCodes(email)).length;
   await requestCode();
   await expect
