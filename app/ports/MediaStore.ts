@@ -19,7 +19,8 @@ export interface MediaStore {
   get(path: string): Promise<Uint8Array<ArrayBuffer>>;
   /**
    * Deletes the file, and succeeds if it is already absent. The caller must own the editable
-   * expense, or be an administrator while a purge record lists `path`.
+   * expense, be the uploader of a file whose attachment record is gone, or be an administrator
+   * while a purge record lists `path`.
    */
   remove(path: string): Promise<void>;
 }

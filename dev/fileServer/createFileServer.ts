@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buildObjectPath } from '@waystamp/domain/attachments';
 import { MAX_ATTACHMENT_BYTES } from '@waystamp/domain/limits';
@@ -19,6 +19,14 @@ const handleError: ErrorRequestHandler = (error: { status?: number }, _request, 
   else if (error.status) response.sendStatus(error.status);
   else next(error);
 };
+
+/** Beside each uploaded file, one with this suffix holds the uploader's id. Seeded files have none. */
+const UPLOADER_SUFFIX = '.uploader';
+
+async function readUploaderId(filePath: string): Promise<string | undefined> {
+  const markerPath = filePath + UPLOADER_SUFFIX;
+  return existsSync(markerPath) ? readFile(markerPath, 'utf8') : undefined;
+}
 
 /** Serves the files under `directory`, each at its object path, to the callers that may use it. */
 export function createFileServer(directory: string, firestoreUrl: string): Express {
@@ -47,6 +55,7 @@ export function createFileServer(directory: string, firestoreUrl: string): Expre
     const bytes = request.body as Buffer | undefined;
     if (!(await canPutFile(file))) return response.sendStatus(403);
     if (!bytes?.length) return response.sendStatus(400);
+    await createFile(file.filePath + UPLOADER_SUFFIX, Buffer.from(file.userId));
     response.sendStatus((await createFile(file.filePath, bytes)) ? 201 : 200);
   });
 
@@ -54,8 +63,10 @@ export function createFileServer(directory: string, firestoreUrl: string): Expre
     const file = parseRequest(request);
     // A repeated removal succeeds even after the records that authorized it are deleted.
     if (!existsSync(file.filePath)) return response.sendStatus(204);
-    if (!(await canRemoveFile(file))) return response.sendStatus(403);
+    const isUploader = (await readUploaderId(file.filePath)) === file.userId;
+    if (!(await canRemoveFile(file, isUploader))) return response.sendStatus(403);
     await rm(file.filePath, { force: true });
+    await rm(file.filePath + UPLOADER_SUFFIX, { force: true });
     response.sendStatus(204);
   });
 

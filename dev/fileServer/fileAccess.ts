@@ -14,16 +14,25 @@ export interface FileRequest {
 
 type DocumentFields = Partial<Record<string, { stringValue?: string }>>;
 
-/** Reads as the caller, so the rules decide. A denied or missing document has no fields. */
-async function readFields(
+/** Reads as the caller, so the rules decide. */
+function fetchDocument(
   { firestoreUrl, idToken }: FileRequest,
   collection: CollectionName,
   id: string,
-): Promise<DocumentFields> {
-  const response = await fetch(
+): Promise<Response> {
+  return fetch(
     `${firestoreUrl}/v1/projects/${PROJECT_ID}/databases/(default)/documents/${collection}/${id}`,
     { headers: { Authorization: `Bearer ${idToken}` } },
   );
+}
+
+/** A denied or missing document has no fields. */
+async function readFields(
+  request: FileRequest,
+  collection: CollectionName,
+  id: string,
+): Promise<DocumentFields> {
+  const response = await fetchDocument(request, collection, id);
   if (response.status >= 500) {
     throw new Error(`Firestore returned HTTP ${response.status} for ${collection}/${id}.`);
   }
@@ -52,6 +61,12 @@ export async function canPutFile(request: FileRequest): Promise<boolean> {
   return (await ownsEditableExpense(request)) && isPathListed(request, 'attachments');
 }
 
-export async function canRemoveFile(request: FileRequest): Promise<boolean> {
-  return (await ownsEditableExpense(request)) || isPathListed(request, 'purgeRecords');
+/** The rules answer 404 only to a member; anyone else gets 403. */
+async function isRecordMissing(request: FileRequest): Promise<boolean> {
+  return (await fetchDocument(request, 'attachments', request.attachmentId)).status === 404;
+}
+
+export async function canRemoveFile(request: FileRequest, isUploader: boolean): Promise<boolean> {
+  if (await ownsEditableExpense(request)) return true;
+  return isUploader ? isRecordMissing(request) : isPathListed(request, 'purgeRecords');
 }

@@ -164,6 +164,13 @@ export function testMediaStoreContract(
       await expect(store.remove(path)).resolves.toBeUndefined();
     });
 
+    it('accepts the uploader of a file whose record and expense are deleted', async () => {
+      const { store, expense, file, path } = await putFile();
+      await getAdminFirestore().doc(`attachments/${file.id}`).delete();
+      await getAdminFirestore().doc(`expenses/${expense.id}`).delete();
+      await expect(store.remove(path)).resolves.toBeUndefined();
+    });
+
     it.each(['employee', 'approver', 'admin'])(
       "keeps a submitted expense's file when the %s asks",
       async (role) => {

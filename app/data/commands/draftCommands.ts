@@ -39,6 +39,13 @@ export function createDraftCommands(
     await drafts.remove(id);
   }
 
+  /** For a deleted item. The removals delete any file that an interrupted upload has stored. */
+  async function withdrawUploads(id: string): Promise<void> {
+    for (const { attachment } of fileChanges.listUploads(id))
+      await fileChanges.addRemoval(attachment);
+    await drafts.remove(id);
+  }
+
   async function copyToNewDraft({ type, id, content }: Draft): Promise<string> {
     const isLocked = getCachedItem(store.getState().records, type, id) !== undefined;
     const newId = device.createId();
@@ -117,7 +124,7 @@ export function createDraftCommands(
         else await drafts.save({ ...draft, baseRevision: remote.revision, sentContents: [] });
       } else {
         if (choice === 'local') chosenId = await copyToNewDraft(draft);
-        await dropLocalChanges(id);
+        await (remote ? dropLocalChanges(id) : withdrawUploads(id));
       }
       worker.wake(chosenId);
       return chosenId;

@@ -102,17 +102,19 @@ export async function syncFiles(context: SessionContext, expenseId: string): Pro
 
 /** For a locked or deleted expense, keeps only the uploads that are not part of it. */
 export async function dropObsoleteFileChanges(
-  { server, fileChanges }: SessionContext,
+  context: SessionContext,
   expenseId: string,
   isDeleted: boolean,
 ): Promise<void> {
+  const { store, server, fileChanges } = context;
   for (const change of fileChanges.list(expenseId)) {
-    if (change.kind === 'upload') {
-      const record = await server.request(({ backend }) =>
-        backend.fetchRecord('attachments', change.attachment.id),
-      );
-      if (isDeleted || !record?.uploaded) continue;
-    }
-    await fileChanges.finish(change);
+    const record = await server.request(({ backend }) =>
+      backend.fetchRecord('attachments', change.attachment.id),
+    );
+    // Another device may have deleted the record just as this device stored the file.
+    if (!record && store.getState().services?.mediaStore)
+      await removeFromMediaStore(context, change.attachment);
+    const isUnsent = change.kind === 'upload' && (isDeleted || !record?.uploaded);
+    if (!isUnsent) await fileChanges.finish(change);
   }
 }

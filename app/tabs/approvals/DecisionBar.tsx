@@ -13,6 +13,7 @@ import { Hint } from '../../components/Hint';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
+import { useAttachments } from '../../data/hooks/attachments';
 import { useCommands, useCurrentUser, useIsOnline, useToday } from '../../data/hooks/session';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { describeFailure, NEEDS_CONNECTION } from '../../messages/describeFailure';
@@ -34,6 +35,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
   const userId = useCurrentUser().id;
   const isOnline = useIsOnline();
   const canDecide = canApplyAction(item, 'approve', userId, useToday());
+  const attachments = useAttachments(item.item_type === 'expense' ? item : undefined);
   const isSettled = useIsSettled(`${item.id} ${item.revision}`);
   const [sheetDecision, setSheetDecision] = useState<Decision>();
   const [approvalComment, setApprovalComment] = useState('');
@@ -107,7 +109,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
               flexGrow={5}
               paddingHorizontal="md"
               disabled={!isOnline}
-              isLocked={!isSettled}
+              isLocked={!isSettled || attachments.status === 'loading'}
               isBusy={approval.isPending}
               onPress={approval.run}
             />

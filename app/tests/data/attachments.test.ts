@@ -217,3 +217,14 @@ test('removing a document whose record another device deleted removes its file t
 
   expect(listStoredTexts()).toEqual([]);
 });
+
+test('a file stored just as another device discards its expense does not stay on the server', async () => {
+  const device = await startDevice();
+  device.network.injectOnce('put', 'lostReply');
+  const [{ id }] = (await attach(device, 'taxi'))();
+  server.delete('attachments', id);
+  server.delete('expenses', 'expense');
+  await advanceTime(10_000);
+
+  expect(listStoredTexts()).toEqual([]);
+});
