@@ -51,7 +51,9 @@ export function Settings(): ReactElement {
         />
         <SwitchRow
           label="Notifications"
-          description={isPushAllowed && !isRegistrationRefused ? 'Push on' : 'Push off'}
+          description={
+            isPushAllowed && !(isOnline && isRegistrationRefused) ? 'Push on' : 'Push off'
+          }
           value={isPushAllowed}
           disabled={!isOnline || !hasGateway}
           onChange={pushChange.run}

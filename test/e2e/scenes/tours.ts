@@ -4,8 +4,10 @@ import { createEmptyOrganization, createExtremeData, createTypicalData } from '.
 import {
   blockBackend,
   callAs,
+  createTrip,
   createUser,
   expect,
+  getAdminFirestore,
   getButton,
   getField,
   getHeading,
@@ -109,11 +111,15 @@ async function tourFaults({ organization, openAs, allowErrors }, visitScene) {
   allowErrors(NETWORK_FAILURE, /SignedInApp/);
   const page = await openAs(organization.admin);
 
-  // A request that is never answered keeps the list loading.
+  // A request that is never answered keeps the screen loading until its timeout.
+  await page.clock.install();
   await page.route(/firestore/i, () => {});
-  await page.goto('/users');
-  await expect(getHeading(page, 'Users')).toBeVisible();
+  await page.goto('/trips/unloaded');
+  await expect(getHeading(page, 'Trip')).toBeVisible();
   await visitScene(page, 'loading');
+  await page.clock.fastForward('00:21');
+  await expect(getHeading(page, 'Could not load')).toBeVisible();
+  await visitScene(page, 'load-error');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
   await blockBackend(page.context());
@@ -129,6 +135,20 @@ async function tourFaults({ organization, openAs, allowErrors }, visitScene) {
 
   await page.route(/SignedInApp/, (route) => route.abort());
   await visitScenes(page, visitScene, { 'unexpected-error': ['/'] });
+}
+
+async function tourConflict({ organization, openAs }, visitScene) {
+  const trip = await createTrip(organization.employee);
+  const page = await openAs(organization.employee, { path: `/trips/${trip.id}/edit` });
+  await expect(getField(page, 'Purpose')).toBeVisible();
+  await getAdminFirestore()
+    .doc(`travelRequests/${trip.id}`)
+    .update({ purpose: 'Supplier audit', est_amount: 1250, revision: trip.revision + 1 });
+  await getField(page, 'Purpose').fill('Customer workshop and site visit');
+  await expect(getButton(page, 'Compare versions')).toBeVisible();
+  await visitScene(page, 'notice');
+  await getButton(page, 'Compare versions').click();
+  await visitScene(page, 'sheet');
 }
 
 async function tourExtremes({ organization, openAs }, visitScene) {
@@ -154,5 +174,6 @@ export const TOURS = {
   administrator: tourAdministrator,
   empty: tourEmptyStates,
   fault: tourFaults,
+  conflict: tourConflict,
   extreme: tourExtremes,
 };
