@@ -3,6 +3,7 @@ import path from 'node:path';
 import { PROJECT_ID } from '@waystamp/dev/addresses';
 import { resolveFromRoot } from '../paths';
 import { runCommand } from '../processes/commands';
+import { addCompileHint } from './addCompileHint';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 import { copyPublicFiles, type ExpoProject } from './publicFiles';
 
@@ -55,6 +56,7 @@ export async function exportProject(targetName: keyof typeof EXPORT_TARGETS): Pr
     cwd: resolveFromRoot(project),
     env: { ...EXPO_ENVIRONMENT, ...env },
   });
+  if (platforms.includes('web')) await addCompileHint(resolveFromRoot(outputDirectory));
   await moveSourceMaps(
     resolveFromRoot(outputDirectory),
     resolveFromRoot('dist/source-maps', targetName),

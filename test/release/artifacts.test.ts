@@ -12,6 +12,11 @@ it('the web export holds the worker of the installed pdf.js', () => {
   expect(readOutput('app/dist/pdf.worker.min.mjs').equals(installedWorker)).toBe(true);
 });
 
+it('the web entry script starts with the V8 compile hint', () => {
+  const [entryPath] = findOutputs('app/dist', /index-\w+\.js$/);
+  expect(readOutput(entryPath).toString().split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
+});
+
 it('the web export publishes no source map', () => {
   expect(findOutputs('app/dist', /./).filter((name) => name.endsWith('.map'))).toEqual([]);
 });

@@ -50,13 +50,13 @@ async function runTransition(
     return item;
   }
 
-  const isOwner = item.owner_id === actorId;
-  const [otherOwner, trip] = await readDocuments(transaction, [
-    isOwner ? null : getReference(firestore, 'users', item.owner_id),
-    getParentTripReference(firestore, item),
-  ]);
-  const owner = isOwner ? actor : otherOwner;
+  const ownerReference = getReference(firestore, 'users', item.owner_id);
+  const owner = item.owner_id === actorId ? actor : (await transaction.get(ownerReference)).data();
   if (!owner) throw new FailureError({ reason: 'not_found' });
+  const [[trip], route] = await Promise.all([
+    readDocuments(transaction, [getParentTripReference(firestore, item)]),
+    readRoute(scope, owner),
+  ]);
 
   const context: TransitionContext = {
     input,
@@ -66,7 +66,7 @@ async function runTransition(
     owner,
     item,
     parentTrip: trip?.owner_id === owner.id ? trip : undefined,
-    route: await readRoute(scope, owner),
+    route,
   };
   assertTransition(context);
   return applyTransition(scope, context);
