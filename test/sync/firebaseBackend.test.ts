@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { disableNetwork, getDocsFromCache, collection } from 'firebase/firestore';
 import { createListView } from '../../app/data/views/listView';
-import { buildExpense, buildNotification } from '../../app/tests/data/support/records';
+import { buildExpense, buildNotification, buildUser } from '../../app/tests/data/support/records';
 import { Environment, waitForListeners, waitUntil } from './support/environment';
 
 jest.setTimeout(60_000);
@@ -41,6 +41,36 @@ test("paging follows Firestore's order through ties and null sort keys", async (
     getList().loadMore();
   }
   expect(getList().hasMore).toBe(false);
+});
+
+describe('an unpaged query that is large enough to be sharded', () => {
+  // On a shard boundary, and below and above every hexadecimal id.
+  const EDGE_IDS = ['1', 'f', '-', 'Z', 'z'];
+
+  async function watchUsers() {
+    const ids = [...EDGE_IDS, ...Array.from({ length: 260 }, () => randomUUID())];
+    const colleagues = ids.map((id) => buildUser(id, { org_id: user.org_id }));
+    const { services, session } = await startWithRecords('users', colleagues);
+    const results = [];
+    const onValue = (users) => results.push(users.map(({ id }) => id));
+    const observer = { onValue, onError: jest.fn(), onInterrupt: jest.fn() };
+    services.backend.watchQuery(session.queries.users, Infinity, observer);
+    await waitUntil(() => expect(results).not.toEqual([]));
+    return { allIds: [...ids, user.id].sort(), results };
+  }
+
+  test('holds every record once in its first result', async () => {
+    const { allIds, results } = await watchUsers();
+
+    expect(results[0]).toEqual(allIds);
+  });
+
+  test('reports a later change in one shard together with the other shards', async () => {
+    const { allIds, results } = await watchUsers();
+    await environment.firestore.doc('users/1').delete();
+
+    await waitUntil(() => expect(results.at(-1)).toEqual(allIds.filter((id) => id !== '1')));
+  });
 });
 
 test('the empty result that Firestore reports offline is not delivered', async () => {

@@ -20,6 +20,7 @@ import { httpsCallable } from 'firebase/functions';
 import type { Backend, Query } from '../backend';
 import type { FirebaseConnection } from './connection';
 import { listenToDocument, listenToQuery } from './listeners';
+import { listenInShards } from './listenInShards';
 import { throwTranslatedError } from './translateError';
 
 // The sync worker has its own backoff; the SDK's five attempts would only delay the failure.
@@ -75,7 +76,12 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
       return data;
     },
 
-    watchQuery: (query, maxCount, observer) => listenToQuery(buildQuery(query, maxCount), observer),
+    watchQuery(query, maxCount, observer) {
+      const canShard = maxCount === Infinity && query.sortKeys.length === 0;
+      return canShard
+        ? listenInShards(buildQuery(query), observer)
+        : listenToQuery(buildQuery(query, maxCount), observer);
+    },
 
     watchRecord: (name, id, observer) => listenToDocument(doc(firestore, name, id), observer),
 

@@ -16,7 +16,7 @@ function getName(record: Collections[DirectoryName]): string {
  * Lists an organization's users or categories by name. Screens search these lists as a whole, so a
  * partly cached one has its items but is `loading` until the server has answered.
  */
-export function createDirectoryView<Name extends DirectoryName>(
+function createDirectoryView<Name extends DirectoryName>(
   context: SessionContext,
   query: CacheQuery<Name>,
 ): View<ListState<Collections[Name]>> {
@@ -39,4 +39,15 @@ export function createDirectoryView<Name extends DirectoryName>(
       return getListState(listState, status);
     },
   };
+}
+
+const viewsByQuery = new WeakMap<CacheQuery, View<unknown>>();
+
+/** Returns one view for each of a session's query objects, so that its readers share one sort. */
+export function getDirectoryView<Name extends DirectoryName>(
+  context: SessionContext,
+  query: CacheQuery<Name>,
+): View<ListState<Collections[Name]>> {
+  if (!viewsByQuery.has(query)) viewsByQuery.set(query, createDirectoryView(context, query));
+  return viewsByQuery.get(query) as View<ListState<Collections[Name]>>;
 }

@@ -1,5 +1,5 @@
 import { FailureError } from '../../data/failure';
-import { createDirectoryView } from '../../data/views/directoryView';
+import { getDirectoryView } from '../../data/views/directoryView';
 import { createItemView } from '../../data/views/itemView';
 import { createMemoryBackend } from '../support/memoryBackend';
 import { buildExpense, buildTrip } from './support/records';
@@ -40,7 +40,7 @@ describe('for an administrator with 2,000 of everything', () => {
 
   test('a start reads at most 170 documents', async () => {
     const device = await startDevice(admin);
-    device.mount(createDirectoryView(device.session, device.session.queries.firstUsers));
+    device.mount(getDirectoryView(device.session, device.session.queries.firstUsers));
     await advanceTime();
 
     expect(server.readCount).toBeLessThanOrEqual(170);
@@ -220,7 +220,7 @@ test('an item that is out of reach stays missing while its listener retries', as
 
 test('users are loading until all have arrived, and are then sorted by name', async () => {
   const device = await startDevice(admin);
-  const getUsers = device.mount(createDirectoryView(device.session, device.session.queries.users));
+  const getUsers = device.mount(getDirectoryView(device.session, device.session.queries.users));
   expect(getUsers().status).toBe('loading');
   await advanceTime();
 
