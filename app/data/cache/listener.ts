@@ -21,6 +21,8 @@ export interface Listener {
   close: () => void;
 }
 
+/** After this long without a result, the stream may be waiting in Firestore's 60-second backoff. */
+const STALL_TIMEOUT_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -47,6 +49,7 @@ export function createListener(
   const unconfirmedWrites = new Map<string, boolean>();
   const retryTimer = scope.createTimer(restart);
   const timeoutTimer = scope.createTimer(() => reportFailure('error'));
+  const stallTimer = scope.createTimer(server.restartStream);
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let limit = query.initialLimit;
   let resultIds: ReadonlySet<string> | undefined;
@@ -72,6 +75,7 @@ export function createListener(
 
   function handleResult(result: CachedRecord[]): void {
     timeoutTimer.cancel();
+    stallTimer.cancel();
     retryDelayMs = MIN_RETRY_DELAY_MS;
     resultIds = new Set(result.map(({ id }) => id));
     for (const [id, exists] of unconfirmedWrites) {
@@ -111,6 +115,7 @@ export function createListener(
     unconfirmedWrites.clear();
     retryTimer.cancel();
     timeoutTimer.cancel();
+    stallTimer.cancel();
   }
 
   function restart(): void {
@@ -123,10 +128,14 @@ export function createListener(
     const { status = 'pending', boundary } = listeners.get(query.key) ?? {};
     setListenerState({ status: status === 'live' ? 'pending' : status, limit, boundary });
     timeoutTimer.restart(REQUEST_TIMEOUT_MS);
+    stallTimer.restart(STALL_TIMEOUT_MS);
     unsubscribe = subscribe(services.backend, query, limit, {
       onValue: handleResult,
       onError: handleError,
-      onInterrupt: server.diagnoseFailure,
+      onInterrupt() {
+        stallTimer.restart(STALL_TIMEOUT_MS);
+        server.diagnoseFailure();
+      },
     });
   }
 

@@ -27,3 +27,5 @@ export function getProbeInterval(isOnline: boolean, failedProbeCount: number): n
 export function computeTransferTimeout(sizeBytes: number): number {
   return REQUEST_TIMEOUT_MS + sizeBytes / MIN_TRANSFER_BYTES_PER_MS;
 }
+/** Listeners that stall together within this time cause one reconnection. */
+export const STREAM_RESTART_DELAY_MS = 1000;

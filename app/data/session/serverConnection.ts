@@ -8,6 +8,7 @@ import {
   getProbeTimeout,
   NETWORK_RESTART_TIMEOUT_MS,
   SLOW_REQUEST_MS,
+  STREAM_RESTART_DELAY_MS,
 } from './connectionTimings';
 import type { BaseContext } from './context';
 
@@ -26,6 +27,8 @@ export interface ServerConnection {
   checkSession: () => Promise<void>;
   /** Like `checkSession`, unless a probe is in progress. */
   diagnoseFailure: () => void;
+  /** Reconnects the stream that all listeners share. Calls in quick succession reconnect once. */
+  restartStream: () => void;
 }
 
 export function createServerConnection({
@@ -37,6 +40,9 @@ export function createServerConnection({
   const requestAborts = new Set<() => void>();
   const transferAborts = new Set<() => void>();
   const probeTimer = scope.createTimer(() => void runProbe());
+  const streamRestartTimer = scope.createTimer(
+    () => void Promise.allSettled([request(({ backend }) => backend.restartNetwork())]),
+  );
   let isNetworkUp = true;
   let isForeground = true;
   let activeProbeCount = 0;
@@ -195,5 +201,6 @@ export function createServerConnection({
     runWhileOnline: (operation) => runAbortable(requestAborts, operation),
     checkSession,
     diagnoseFailure,
+    restartStream: () => streamRestartTimer.startIfIdle(STREAM_RESTART_DELAY_MS),
   };
 }

@@ -157,6 +157,7 @@ test('fifty rounds of opening and closing screens leave the listener count flat'
 
 describe('with listeners that a test controls', () => {
   let watchQuery;
+  let restartNetwork;
   let device;
 
   function getTripsObserver() {
@@ -166,8 +167,9 @@ describe('with listeners that a test controls', () => {
 
   beforeEach(async () => {
     watchQuery = jest.fn(() => jest.fn());
+    restartNetwork = jest.fn(async () => {});
     device = await startDevice(employee, {
-      backend: { ...createMemoryBackend(server), watchQuery },
+      backend: { ...createMemoryBackend(server), watchQuery, restartNetwork },
     });
   });
 
@@ -175,6 +177,12 @@ describe('with listeners that a test controls', () => {
     await advanceTime(20_000);
 
     expect(mountList(device, (queries) => queries.trips())().status).toBe('error');
+  });
+
+  test('listeners that never answer restart the connection once', async () => {
+    await advanceTime(20_000);
+
+    expect(restartNetwork).toHaveBeenCalledTimes(1);
   });
 
   test('a listener that fails subscribes again', async () => {
