@@ -108,8 +108,9 @@ export async function dropObsoleteFileChanges(
 ): Promise<void> {
   const { store, server, fileChanges } = context;
   for (const change of fileChanges.list(expenseId)) {
-    const record = await server.request(({ backend }) =>
-      backend.fetchRecord('attachments', change.attachment.id),
+    // The record of an unfinished upload would otherwise outlive its deleted expense.
+    const record = await transactAttachment(context, change.attachment.id, (current) =>
+      isDeleted && !current?.uploaded ? undefined : current,
     );
     // Another device may have deleted the record just as this device stored the file.
     if (!record && store.getState().services?.mediaStore)

@@ -228,3 +228,11 @@ test('a file stored just as another device discards its expense does not stay on
 
   expect(listStoredTexts()).toEqual([]);
 });
+
+test('the record of an unfinished upload goes with its discarded expense', async () => {
+  await attachWithFailedUpload('taxi');
+  server.delete('expenses', 'expense');
+  await advanceTime(10_000);
+
+  expect(server.list('attachments')).toEqual([]);
+});

@@ -33,13 +33,15 @@ export function expectOnlyOwnData({ state, storage }: TestDevice): void {
 
 function expectEachEditAndFileOnce({ model, environment }: World, items: Item[], attachments) {
   const { files } = environment.media;
-  const itemIds = new Set(items.map(({ id }) => id));
-  const readToken = ({ uploaded, object_path }) =>
-    uploaded && files.has(object_path) ? decodeText(files.get(object_path)) : 'without a file';
+  const statusesById = new Map(items.map(({ id, status }) => [id, status]));
+  const readToken = ({ uploaded, object_path, expense_id }) =>
+    uploaded && files.has(object_path)
+      ? decodeText(files.get(object_path))
+      : `(${statusesById.get(expense_id)}) with uploaded ${uploaded}, stored ${files.has(object_path)}`;
   const storedTokens = [
     ...items.flatMap((item) => listTokens(item).map((token) => `${item.id} ${token}`)),
     ...attachments
-      .filter(({ expense_id }) => itemIds.has(expense_id))
+      .filter(({ expense_id }) => statusesById.has(expense_id))
       .map((attachment) => `${attachment.expense_id} ${readToken(attachment)}`),
   ].sort();
   const recordedPaths = attachments.map(({ object_path }) => object_path);
