@@ -40,6 +40,7 @@ export function createAuthController(
   const storage = createAuthStorage(keyValueStorage);
   const verifiedReplies = new Map<string, CallableOutput<'verifySignInCode'>>();
   let servicesPromise: Promise<Services> | undefined;
+  let isRestoredSession = false;
   let pendingSignOut: Promise<unknown> = Promise.resolve();
 
   function getUser(): User | undefined {
@@ -64,6 +65,8 @@ export function createAuthController(
   /** Auth changes by itself when its session expires and when another browser tab changes it. */
   async function followAuthUser(authUserId: string | null): Promise<void> {
     await restoration;
+    // While Auth starts it stores its user again, which can undo another browser tab's sign-out.
+    if (isRestoredSession && !(await storage.readUser())) return signOut('session_ended');
     const user = getUser();
     if (!user || user.id === authUserId) return;
     if (authUserId === null) return signOut('session_ended');
@@ -85,6 +88,7 @@ export function createAuthController(
 
   async function signOut(reason?: SignOutReason): Promise<void> {
     const user = getUser();
+    isRestoredSession = false;
     if (user) {
       store.setState({ status: 'signedOut', reason }, true);
       pendingSignOut = Promise.allSettled([
@@ -119,6 +123,7 @@ export function createAuthController(
 
   // The stored user opens the cached screens: Auth's first answer waits for the network.
   const restoration = storage.readUser().then((user) => {
+    isRestoredSession = user !== undefined;
     store.setState(user ? { status: 'signedIn', user } : { status: 'signedOut' }, true);
   });
 

@@ -1,5 +1,6 @@
 import type { Backend, Observer, Unsubscribe } from '../backend';
 import type { FailureError } from '../failure';
+import { STALL_TIMEOUT_MS } from '../session/connectionTimings';
 import type { BaseContext } from '../session/context';
 import { withEntry, withMember } from '../session/immutable';
 import type { ServerConnection } from '../session/serverConnection';
@@ -21,8 +22,6 @@ export interface Listener {
   close: () => void;
 }
 
-/** After this long without a result, the stream may be waiting in Firestore's 60-second backoff. */
-const STALL_TIMEOUT_MS = 10_000;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 

@@ -29,3 +29,5 @@ export function computeTransferTimeout(sizeBytes: number): number {
 }
 /** Listeners that stall together within this time cause one reconnection. */
 export const STREAM_RESTART_DELAY_MS = 1000;
+/** After this long without a result, Firestore's stream may be dead or in its 60-second backoff. */
+export const STALL_TIMEOUT_MS = 10_000;

@@ -8,6 +8,7 @@ import {
   getProbeTimeout,
   NETWORK_RESTART_TIMEOUT_MS,
   SLOW_REQUEST_MS,
+  STALL_TIMEOUT_MS,
   STREAM_RESTART_DELAY_MS,
 } from './connectionTimings';
 import type { BaseContext } from './context';
@@ -116,6 +117,10 @@ export function createServerConnection({
     return runProbe();
   }
 
+  function restartStream(): void {
+    streamRestartTimer.startIfIdle(STREAM_RESTART_DELAY_MS);
+  }
+
   function diagnoseFailure(): void {
     if (activeProbeCount === 0 && store.getState().isOnline) void checkSession();
   }
@@ -152,6 +157,9 @@ export function createServerConnection({
   ): Promise<Result> {
     const slowRequestTimer = scope.createTimer(diagnoseFailure);
     slowRequestTimer.restart(SLOW_REQUEST_MS);
+    // A one-time query travels on the listeners' stream too.
+    const stallTimer = scope.createTimer(restartStream);
+    stallTimer.restart(STALL_TIMEOUT_MS);
     try {
       return await runAbortable(requestAborts, operation, timeoutMs);
     } catch (error) {
@@ -161,6 +169,7 @@ export function createServerConnection({
       throw error;
     } finally {
       slowRequestTimer.cancel();
+      stallTimer.cancel();
     }
   }
 
@@ -201,6 +210,6 @@ export function createServerConnection({
     runWhileOnline: (operation) => runAbortable(requestAborts, operation),
     checkSession,
     diagnoseFailure,
-    restartStream: () => streamRestartTimer.startIfIdle(STREAM_RESTART_DELAY_MS),
+    restartStream,
   };
 }

@@ -1,5 +1,6 @@
 import { createAuthController } from '../../data/auth/authController';
 import { FailureError } from '../../data/failure';
+import { SIGNED_IN_USER_KEY } from '../../data/storage/keys';
 import { createMemoryBackend } from '../support/memoryBackend';
 import { MemoryStorage } from './support/memoryStorage';
 import { buildTripContent } from './support/records';
@@ -25,6 +26,20 @@ test('a restart restores the user without loading the services', async () => {
 
   expect(auth.store.getState()).toEqual({ status: 'signedIn', user: employee });
   expect(loadServices).not.toHaveBeenCalled();
+});
+
+test('a sign-out in another browser tab while Auth starts ends the restored session', async () => {
+  const { storage } = await startDevice();
+  const auth = createAuthController(
+    async () => ({ backend: createMemoryBackend(server, employee) }),
+    storage,
+  );
+  await advanceTime(0);
+  await storage.removeItem(SIGNED_IN_USER_KEY);
+  await auth.loadServices();
+  await advanceTime(0);
+
+  expect(auth.store.getState().status).toBe('signedOut');
 });
 
 test('a damaged stored user leads to Sign-in', async () => {
