@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { DEFAULT_APPEARANCE, setAppearance } from './scenes/appearance';
-import { TOURS } from './scenes/tours';
+import { DEFAULT_APPEARANCE, setAppearance } from './screenStates/appearance';
+import { SCENARIOS } from './screenStates/scenarios';
 import { expect, test } from './support';
 
 test.use({ reducedMotion: 'reduce' });
@@ -31,23 +31,23 @@ function findClippedText(page) {
   });
 }
 
-async function checkScene(page, sceneName) {
+async function checkScreen(page, screenName) {
   await setAppearance(page, { width: 1280, colorScheme: 'dark' });
-  expect.soft(await findViolations(page), `${sceneName}, wide and dark`).toEqual([]);
+  expect.soft(await findViolations(page), `${screenName}, wide and dark`).toEqual([]);
   await setAppearance(page, { ...DEFAULT_APPEARANCE, textPercent: 200 });
-  expect.soft(await findClippedText(page), `${sceneName} at 200% text size`).toEqual([]);
+  expect.soft(await findClippedText(page), `${screenName} at 200% text size`).toEqual([]);
   await setAppearance(page, DEFAULT_APPEARANCE);
-  expect.soft(await findViolations(page), `${sceneName}, narrow and light`).toEqual([]);
+  expect.soft(await findViolations(page), `${screenName}, narrow and light`).toEqual([]);
 }
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`the ${tourName} screens are accessible`, async ({
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`the ${scenarioName} screens are accessible`, async ({
     organization,
     openAs,
     openDevice,
     allowErrors,
   }) => {
     test.slow();
-    await runTour({ organization, openAs, openDevice, allowErrors }, checkScene);
+    await runScenario({ organization, openAs, openDevice, allowErrors }, checkScreen);
   });
 }

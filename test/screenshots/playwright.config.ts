@@ -3,6 +3,6 @@ import baseConfig from '../../playwright.config';
 
 export default defineConfig(baseConfig, {
   testDir: '.',
-  testMatch: 'captureScenes.ts',
+  testMatch: 'captureScreens.ts',
   timeout: 600_000,
 });

@@ -7,7 +7,7 @@ import {
   flushTimers,
   launchApp,
   openTab,
-  press,
+  pressControl,
 } from './support/launchApp';
 
 async function pressHardwareBack() {
@@ -18,7 +18,7 @@ async function pressHardwareBack() {
 test('Back on the code step returns to the email step', async () => {
   await launchApp(undefined);
   await enterText('Organization email', employee.email);
-  await press('Continue');
+  await pressControl('Continue');
   await pressHardwareBack();
 
   expect(screen.getByLabelText('Organization email')).toHaveDisplayValue(employee.email);
@@ -26,7 +26,7 @@ test('Back on the code step returns to the email step', async () => {
 
 test('Back closes an editor and keeps what was typed', async () => {
   await launchApp(employee);
-  await press('New trip');
+  await pressControl('New trip');
   await enterText('Destination city', 'Oslo');
   await pressHardwareBack();
 
@@ -36,8 +36,8 @@ test('Back closes an editor and keeps what was typed', async () => {
 test('Back on a user form with unsaved input asks first', async () => {
   await launchApp(admin);
   await openTab('Profile');
-  await press('Users');
-  await press('New user');
+  await pressControl('Users');
+  await pressControl('New user');
   await enterText('Full name', 'Lena Berg');
   await pressHardwareBack();
 

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
-import { employee, enterText, flushTimers, launchApp, press } from './support/launchApp';
+import { employee, enterText, flushTimers, launchApp, pressControl } from './support/launchApp';
 import { createPdf } from '../../../test/fixtures/pdfs';
 import { selectFiles } from '../device/support/deviceFiles';
 
@@ -17,16 +17,16 @@ beforeAll(async () => {
 async function pickDate(label, date) {
   if (Platform.OS === 'android') {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    return press(label);
+    return pressControl(label);
   }
-  await press(label);
+  await pressControl(label);
   await fireEventAsync(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, date);
-  await press('Done');
+  await pressControl('Done');
 }
 
 test('the date picker stores the picked calendar day, whatever its time', async () => {
   const server = await launchApp(employee);
-  await press('New trip');
+  await pressControl('New trip');
   await pickDate('Start date', new Date(2031, 1, 17, 23, 59));
   await flushTimers();
 
@@ -38,14 +38,14 @@ test('the date picker stores the picked calendar day, whatever its time', async 
 
 test('the amount field asks for a decimal pad', async () => {
   await launchApp(employee);
-  await press('Add expense');
+  await pressControl('Add expense');
 
   expect(screen.getByLabelText('Amount').props.inputMode).toBe('decimal');
 });
 
 test('a field error is announced to the screen reader', async () => {
   await launchApp(employee);
-  await press('Add expense');
+  await pressControl('Add expense');
   await enterText('Amount', '1.234');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -55,21 +55,21 @@ test('a field error is announced to the screen reader', async () => {
 
 test('the accommodation switch reports its state to the screen reader', async () => {
   await launchApp(employee);
-  await press('New trip');
-  await press('Accommodation needed', 'switch');
+  await pressControl('New trip');
+  await pressControl('Accommodation needed', 'switch');
 
   expect(screen.getByRole('switch', { name: 'Accommodation needed' })).toBeChecked();
 });
 
 test('without a MediaStore, Submit says that document storage is not set up', async () => {
   await launchApp(employee, { mediaStore: undefined });
-  await press('Add expense');
+  await pressControl('Add expense');
   selectFiles({ 'invoice.pdf': pdfBytes });
-  await press('Add document');
-  await press('File');
+  await pressControl('Add document');
+  await pressControl('File');
   await enterText('Amount', '20');
   await enterText('Merchant', 'Bakery');
-  await press('Submit');
+  await pressControl('Submit');
 
   expect(
     screen.getByText('Document storage is not set up – contact your administrator.'),
@@ -78,11 +78,11 @@ test('without a MediaStore, Submit says that document storage is not set up', as
 
 test('Submit scrolls to a first error that is not in a text input', async () => {
   await launchApp(employee);
-  await press('Add expense');
+  await pressControl('Add expense');
   View.prototype.measureLayout.mockImplementationOnce((_content, onMeasured) =>
     onMeasured(0, 148, 358, 100),
   );
-  await press('Submit');
+  await pressControl('Submit');
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 100 });
 });

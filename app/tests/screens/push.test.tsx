@@ -8,7 +8,7 @@ import {
   flushTimers,
   launchApp,
   openTab,
-  press,
+  pressControl,
 } from './support/launchApp';
 
 // A fresh install on Android 13 reports `denied`.
@@ -80,7 +80,7 @@ test.each([
 test('after a final denial, the toggle opens the system settings', async () => {
   await launchWithGateway(employee, DENIED);
   await openTab('Profile');
-  await press('Notifications', 'switch');
+  await pressControl('Notifications', 'switch');
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

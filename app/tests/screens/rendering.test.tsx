@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { admin, employee, launchApp, openTab, press } from './support/launchApp';
+import { admin, employee, launchApp, openTab, pressControl } from './support/launchApp';
 
 /** A phone throws on text outside a Text element; the test renderer and a browser do not. */
 function findBareText(node) {
@@ -46,7 +46,7 @@ test.each([
 ])('"%s" renders as valid native views', async (title, user, tabName, buttonNames) => {
   await launchApp(user);
   if (tabName) await openTab(tabName);
-  for (const buttonName of buttonNames) await press(buttonName);
+  for (const buttonName of buttonNames) await pressControl(buttonName);
 
   const rootNodes = [screen.toJSON()].flat();
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();

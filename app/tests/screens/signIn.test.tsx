@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { FailureError } from '../../data/failure';
-import { createServer, employee, enterText, launchApp, press } from './support/launchApp';
+import { createServer, employee, enterText, launchApp, pressControl } from './support/launchApp';
 
 async function requestCode(server = createServer()) {
   await launchApp(undefined, { server });
   await enterText('Organization email', ' Employee@Example.com ');
-  await press('Continue');
+  await pressControl('Continue');
   return server;
 }
 
 test('the mailed code opens Home', async () => {
   const server = await requestCode();
   await enterText('Sign-in code', server.mailedCodes.get(employee.email));
-  await press('Sign in');
+  await pressControl('Sign in');
 
   expect(screen.getByRole('heading', { name: 'Trips' })).toBeOnTheScreen();
 });

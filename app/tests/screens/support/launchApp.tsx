@@ -77,7 +77,7 @@ export async function launchApp(user, { server = createServer(), ...services } =
   return server;
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await userEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await flushTimers();
 }
@@ -88,5 +88,5 @@ export async function enterText(label, text) {
 }
 
 export function openTab(name) {
-  return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }

@@ -1,6 +1,6 @@
-// Each tour visits screens and states, and calls `visitScene(page, name)` on each. The
+// Each scenario visits screens and states, and calls `onScreen(page, name)` on each. The
 // accessibility test and the screenshot command both run all of them.
-import { createEmptyOrganization, createExtremeData, createTypicalData } from './sceneData';
+import { createEmptyOrganization, createExtremeData, createTypicalData } from './scenarioData';
 import {
   blockBackend,
   callAs,
@@ -23,31 +23,31 @@ async function waitForIdle(page) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** Visits scenes given as `name: [address, ...buttons to press]`. */
-async function visitScenes(page, visitScene, scenes) {
-  for (const [name, [path, ...buttonNames]] of Object.entries(scenes)) {
+/** Visits screens given as `name: [address, ...buttons to press]`. */
+async function visitScreens(page, onScreen, screens) {
+  for (const [name, [path, ...buttonNames]] of Object.entries(screens)) {
     await page.goto(path);
     await waitForIdle(page);
     for (const buttonName of buttonNames) await getButton(page, buttonName).last().click();
     await page.mouse.move(0, 0);
     await waitForIdle(page);
-    await visitScene(page, name);
+    await onScreen(page, name);
   }
 }
 
-async function tourSignIn({ organization, openDevice }, visitScene) {
+async function runSignInScenario({ organization, openDevice }, onScreen) {
   const page = await openDevice();
-  await visitScenes(page, visitScene, { email: ['/'], 'email-error': ['/', 'Continue'] });
+  await visitScreens(page, onScreen, { email: ['/'], 'email-error': ['/', 'Continue'] });
   await requestCode(page, organization.employee.email);
   await getField(page, 'Sign-in code').fill('4821 093');
   await getButton(page, 'Sign in').click();
-  await visitScene(page, 'code-error');
+  await onScreen(page, 'code-error');
 }
 
-async function tourEmployee({ organization, openAs }, visitScene) {
+async function runEmployeeScenario({ organization, openAs }, onScreen) {
   const { trip, pendingTrip, returnedExpense, draftExpense } =
     await createTypicalData(organization);
-  await visitScenes(await openAs(organization.employee), visitScene, {
+  await visitScreens(await openAs(organization.employee), onScreen, {
     trips: ['/trips'],
     'pending-sheet': ['/trips', /Pending$/],
     trip: [`/trips/${trip.id}`],
@@ -64,9 +64,9 @@ async function tourEmployee({ organization, openAs }, visitScene) {
   });
 }
 
-async function tourApprover({ organization, openAs }, visitScene) {
+async function runApproverScenario({ organization, openAs }, onScreen) {
   const { pendingExpense, pendingInvoice, pendingTrip } = await createTypicalData(organization);
-  await visitScenes(await openAs(organization.approver), visitScene, {
+  await visitScreens(await openAs(organization.approver), onScreen, {
     queue: ['/approvals'],
     decided: ['/approvals', 'Decided'],
     'review-photo': [`/approvals/expense/${pendingExpense.id}`],
@@ -76,12 +76,12 @@ async function tourApprover({ organization, openAs }, visitScene) {
   });
 }
 
-async function tourAdministrator({ organization, openAs }, visitScene) {
+async function runAdministratorScenario({ organization, openAs }, onScreen) {
   const { admin, approver, approver2 } = organization;
   await createUser(admin, { full_name: 'Lena Berg', department: 'Legal' });
   await callAs(approver2, 'requestDeletion', {});
   await callAs(admin, 'deactivateUser', { userId: approver2.id, successorId: null });
-  await visitScenes(await openAs(admin), visitScene, {
+  await visitScreens(await openAs(admin), onScreen, {
     profile: ['/profile'],
     announcement: ['/profile', 'Send announcement'],
     users: ['/users'],
@@ -95,9 +95,9 @@ async function tourAdministrator({ organization, openAs }, visitScene) {
   });
 }
 
-async function tourEmptyStates({ openAs }, visitScene) {
+async function runEmptyStatesScenario({ openAs }, onScreen) {
   const { admin } = await createEmptyOrganization();
-  await visitScenes(await openAs(admin), visitScene, {
+  await visitScreens(await openAs(admin), onScreen, {
     trips: ['/trips'],
     expenses: ['/expenses'],
     'expense-editor': ['/expenses', 'New expense'],
@@ -107,7 +107,7 @@ async function tourEmptyStates({ openAs }, visitScene) {
   });
 }
 
-async function tourFaults({ organization, openAs, allowErrors }, visitScene) {
+async function runFaultsScenario({ organization, openAs, allowErrors }, onScreen) {
   allowErrors(NETWORK_FAILURE, /SignedInApp/);
   const page = await openAs(organization.admin);
 
@@ -116,10 +116,10 @@ async function tourFaults({ organization, openAs, allowErrors }, visitScene) {
   await page.route(/firestore/i, () => {});
   await page.goto('/trips/unloaded');
   await expect(getHeading(page, 'Trip')).toBeVisible();
-  await visitScene(page, 'loading');
+  await onScreen(page, 'loading');
   await page.clock.fastForward('00:21');
   await expect(getHeading(page, 'Could not load')).toBeVisible();
-  await visitScene(page, 'load-error');
+  await onScreen(page, 'load-error');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
   await blockBackend(page.context());
@@ -130,14 +130,14 @@ async function tourFaults({ organization, openAs, allowErrors }, visitScene) {
   })) {
     await page.goto(path);
     await expect(getText(page, 'Offline')).toBeVisible();
-    await visitScene(page, `offline-${name}`);
+    await onScreen(page, `offline-${name}`);
   }
 
   await page.route(/SignedInApp/, (route) => route.abort());
-  await visitScenes(page, visitScene, { 'unexpected-error': ['/'] });
+  await visitScreens(page, onScreen, { 'unexpected-error': ['/'] });
 }
 
-async function tourConflict({ organization, openAs }, visitScene) {
+async function runConflictScenario({ organization, openAs }, onScreen) {
   const trip = await createTrip(organization.employee);
   const page = await openAs(organization.employee, { path: `/trips/${trip.id}/edit` });
   await expect(getField(page, 'Purpose')).toBeVisible();
@@ -146,14 +146,14 @@ async function tourConflict({ organization, openAs }, visitScene) {
     .update({ purpose: 'Supplier audit', est_amount: 1250, revision: trip.revision + 1 });
   await getField(page, 'Purpose').fill('Customer workshop and site visit');
   await expect(getButton(page, 'Compare versions')).toBeVisible();
-  await visitScene(page, 'notice');
+  await onScreen(page, 'notice');
   await getButton(page, 'Compare versions').click();
-  await visitScene(page, 'sheet');
+  await onScreen(page, 'sheet');
 }
 
-async function tourExtremes({ organization, openAs }, visitScene) {
+async function runExtremesScenario({ organization, openAs }, onScreen) {
   const { own, reviewed } = await createExtremeData(organization);
-  await visitScenes(await openAs(organization.admin), visitScene, {
+  await visitScreens(await openAs(organization.admin), onScreen, {
     trips: ['/trips'],
     trip: [`/trips/${own.trip.id}`],
     expenses: ['/expenses'],
@@ -167,13 +167,13 @@ async function tourExtremes({ organization, openAs }, visitScene) {
   });
 }
 
-export const TOURS = {
-  'sign-in': tourSignIn,
-  employee: tourEmployee,
-  approver: tourApprover,
-  administrator: tourAdministrator,
-  empty: tourEmptyStates,
-  fault: tourFaults,
-  conflict: tourConflict,
-  extreme: tourExtremes,
+export const SCENARIOS = {
+  'sign-in': runSignInScenario,
+  employee: runEmployeeScenario,
+  approver: runApproverScenario,
+  administrator: runAdministratorScenario,
+  empty: runEmptyStatesScenario,
+  fault: runFaultsScenario,
+  conflict: runConflictScenario,
+  extreme: runExtremesScenario,
 };
