@@ -17,7 +17,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isPending, setIsPending] = useState(false);
   const [failure, setFailure] = useState<Failure>();
 
-  function run(...actionArguments: Arguments): void {
+  function runAction(...actionArguments: Arguments): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsPending(true);
@@ -31,7 +31,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   }
 
   return {
-    run,
+    run: runAction,
     isPending,
     errorMessage: failure && describeFailure(failure),
     clearFailure: () => setFailure(undefined),

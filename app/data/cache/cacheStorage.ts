@@ -101,10 +101,10 @@ export function createCacheStorage(context: BaseContext): CacheStorage {
   let isSuspended = false;
   const writeTimer = scope.createTimer(() => {
     isSuspended = false;
-    flush();
+    flushCache();
   });
 
-  function flush(): void {
+  function flushCache(): void {
     if (isSuspended || scope.isClosed()) return;
     const state = store.getState();
     const writes = [...outdatedEntries].map((name) =>
@@ -154,9 +154,9 @@ export function createCacheStorage(context: BaseContext): CacheStorage {
       await Promise.all([...CACHED_COLLECTIONS.map(loadCollection), loadCounts()]);
       store.subscribe(scheduleWrite);
       // The system may kill a background app before the timer fires.
-      scope.addCleanup(device.connectivity.watchForeground(flush));
+      scope.addCleanup(device.connectivity.watchForeground(flushCache));
     },
-    flush,
+    flush: flushCache,
     async evict() {
       isSuspended = true;
       for (const name of [...CACHED_COLLECTIONS, 'counts'] as const) outdatedEntries.add(name);

@@ -110,7 +110,7 @@ export function startCountTracker(
     scheduleRecount();
   }
 
-  function recount(name?: CounterName): void {
+  function refreshCount(name?: CounterName): void {
     for (const counter of counters) {
       if (name === undefined || name === counter.name) outdatedCounters.add(counter);
     }
@@ -131,9 +131,9 @@ export function startCountTracker(
 
   store.subscribe((state, previous) => {
     if (state.records !== previous.records) handleRecordsChange(state, previous);
-    if (state.isOnline && !previous.isOnline) recount();
+    if (state.isOnline && !previous.isOnline) refreshCount();
     scheduleRecount();
   });
 
-  return { recount };
+  return { recount: refreshCount };
 }

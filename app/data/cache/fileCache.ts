@@ -29,7 +29,7 @@ export function createFileCache({ userId, scope, device }: BaseContext): FileCac
   let queue: Promise<unknown> = Promise.resolve();
 
   /** Runs operations in order, so that a write in progress cannot outlive `clear`. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result | undefined> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result | undefined> {
     const result = queue.then(operation).catch(() => undefined);
     queue = result;
     return result;
@@ -56,21 +56,21 @@ export function createFileCache({ userId, scope, device }: BaseContext): FileCac
   }
 
   // The index is per user, so this also removes what an interrupted sign-out left behind.
-  void enqueue(async () => {
+  void enqueueOperation(async () => {
     sizes = new Map(indexSchema.safeParse(await readJson(storage, indexKey)).data);
     await removeUnindexedFiles();
   });
 
   return {
     read: (attachmentId) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const name = buildFileName(attachmentId);
         const bytes = sizes.has(name) ? await fileStorage.read(name) : undefined;
         if (bytes) markUsed(name, bytes.byteLength);
         return bytes;
       }),
     write: (attachmentId, bytes) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         if (scope.isClosed()) return;
         markUsed(buildFileName(attachmentId), bytes.byteLength);
         await evictOldestFiles();
@@ -78,12 +78,12 @@ export function createFileCache({ userId, scope, device }: BaseContext): FileCac
         if (!scope.isClosed()) await storage.setItem(indexKey, JSON.stringify([...sizes]));
       }),
     remove: (attachmentId) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         sizes.delete(buildFileName(attachmentId));
         await fileStorage.remove(buildFileName(attachmentId));
       }),
     clear: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         sizes.clear();
         await removeUnindexedFiles();
       }),

@@ -25,7 +25,7 @@ export interface Listener {
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-function subscribe(
+function subscribeToQuery(
   backend: Backend,
   query: CacheQuery,
   limit: number,
@@ -46,7 +46,7 @@ export function createListener(
 ): Listener {
   /** Own writes that no result reflects yet: whether the record exists, by id. */
   const unconfirmedWrites = new Map<string, boolean>();
-  const retryTimer = scope.createTimer(restart);
+  const retryTimer = scope.createTimer(restartListener);
   const timeoutTimer = scope.createTimer(() => reportFailure('error'));
   const stallTimer = scope.createTimer(server.restartStream);
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -96,7 +96,7 @@ export function createListener(
   }
 
   function handleError({ failure }: FailureError): void {
-    detach();
+    detachListener();
     const isDenied = failure.reason === 'forbidden';
     reportFailure(isDenied ? 'denied' : 'error');
     if (isDenied && query.recordId !== undefined) {
@@ -107,7 +107,7 @@ export function createListener(
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
-  function detach(): void {
+  function detachListener(): void {
     unsubscribe?.();
     unsubscribe = undefined;
     resultIds = undefined;
@@ -117,8 +117,8 @@ export function createListener(
     stallTimer.cancel();
   }
 
-  function restart(): void {
-    detach();
+  function restartListener(): void {
+    detachListener();
     const { isOnline, services, listeners } = store.getState();
     if (!isOnline || !services || scope.isClosed()) {
       return setListenerState({ status: 'pending', limit });
@@ -128,7 +128,7 @@ export function createListener(
     setListenerState({ status: status === 'live' ? 'pending' : status, limit, boundary });
     timeoutTimer.restart(REQUEST_TIMEOUT_MS);
     stallTimer.restart(STALL_TIMEOUT_MS);
-    unsubscribe = subscribe(services.backend, query, limit, {
+    unsubscribe = subscribeToQuery(services.backend, query, limit, {
       onValue: handleResult,
       onError: handleError,
       onInterrupt() {
@@ -144,13 +144,13 @@ export function createListener(
 
   return {
     query,
-    restart,
+    restart: restartListener,
     // One listener gives a consistent result without gaps or repeats. Doubling its limit keeps the
     // total reads proportional to the rows shown.
     loadMore() {
       if (isAwaitingResult()) return;
       limit *= 2;
-      restart();
+      restartListener();
     },
     isWatching: (id) => resultIds?.has(id) ?? (isAwaitingResult() && query.recordId === id),
     noteOwnWrite(id, record) {
@@ -160,7 +160,7 @@ export function createListener(
       else unconfirmedWrites.delete(id);
     },
     close() {
-      detach();
+      detachListener();
       setListenerState(undefined);
     },
   };

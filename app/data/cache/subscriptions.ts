@@ -30,7 +30,7 @@ export function createSubscriptions(context: BaseContext, server: ServerConnecti
       .filter(({ query }) => query.collection === collection);
   }
 
-  function retain(query: CacheQuery): Unsubscribe {
+  function retainQuery(query: CacheQuery): Unsubscribe {
     const isWatched = (id: string): boolean =>
       listListeners(query.collection).some((listener) => listener.isWatching(id));
     const entry = entries.get(query.key) ?? {
@@ -74,7 +74,7 @@ export function createSubscriptions(context: BaseContext, server: ServerConnecti
   scope.addCleanup(() => entries.forEach(({ listener }) => listener.close()));
 
   return {
-    retain,
+    retain: retainQuery,
     loadMore: (query) => entries.get(query.key)?.listener.loadMore(),
     restartAll,
     storeRecord,

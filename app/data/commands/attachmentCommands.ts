@@ -65,7 +65,7 @@ export function createAttachmentCommands(
       const attachment = buildAttachment(expenseId, document);
       const expenseContent = pickContent('expense', content);
       await fileChanges.addUpload({ kind: 'upload', attachment, expenseContent }, document.bytes);
-      worker.wake(expenseId);
+      worker.requestSync(expenseId);
     },
 
     async removeAttachment(expenseId, attachmentId) {
@@ -75,7 +75,7 @@ export function createAttachmentCommands(
         state.records.attachments.get(attachmentId);
       if (!attachment) return;
       await fileChanges.addRemoval(attachment);
-      worker.wake(expenseId);
+      worker.requestSync(expenseId);
     },
 
     retryAttachment(expenseId, attachmentId) {
@@ -83,7 +83,7 @@ export function createAttachmentCommands(
       const change = state.fileChanges.get(attachmentId);
       if (change?.kind !== 'upload' || state.uploadStates.get(attachmentId) !== 'failed') return;
       fileChanges.setUploadState(change, undefined);
-      worker.wake(expenseId);
+      worker.requestSync(expenseId);
     },
 
     readAttachment: (attachment) =>

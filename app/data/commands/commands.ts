@@ -38,7 +38,7 @@ export function createCommands(
       await context.server.checkSession();
       context.subscriptions.restartAll();
       countTracker.recount();
-      worker.wake();
+      worker.requestSync();
     },
   };
 }

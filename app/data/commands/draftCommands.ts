@@ -92,7 +92,7 @@ export function createDraftCommands(
     ]);
     const wasNeverSent = baseRevision === 0 && draft.sentContents.length === 0;
     if (wasNeverSent) await dropLocalChanges(id);
-    worker.wake(id);
+    worker.requestSync(id);
   }
 
   return {
@@ -107,7 +107,7 @@ export function createDraftCommands(
       const unpin = drafts.pinRevision(type, id);
       return () => {
         unpin();
-        worker.wake(id);
+        worker.requestSync(id);
       };
     },
 
@@ -126,7 +126,7 @@ export function createDraftCommands(
         if (choice === 'local') chosenId = await copyToNewDraft(draft);
         await (remote ? dropLocalChanges(id) : withdrawUploads(id));
       }
-      worker.wake(chosenId);
+      worker.requestSync(chosenId);
       return chosenId;
     },
   };

@@ -21,27 +21,27 @@ export function createScope(): Scope {
   function createTimer(callback: () => void): Timer {
     let handle: ReturnType<typeof setTimeout> | undefined;
 
-    function cancel(): void {
+    function cancelTimer(): void {
       clearTimeout(handle);
       handle = undefined;
-      cleanups.delete(cancel);
+      cleanups.delete(cancelTimer);
     }
 
     function startIfIdle(delayMs: number): void {
       if (isClosed || handle !== undefined) return;
-      cleanups.add(cancel);
+      cleanups.add(cancelTimer);
       handle = setTimeout(() => {
-        cancel();
+        cancelTimer();
         callback();
       }, delayMs);
     }
 
-    function restart(delayMs: number): void {
-      cancel();
+    function restartTimer(delayMs: number): void {
+      cancelTimer();
       startIfIdle(delayMs);
     }
 
-    return { restart, startIfIdle, cancel };
+    return { restart: restartTimer, startIfIdle, cancel: cancelTimer };
   }
 
   return {

@@ -42,7 +42,7 @@ export function createServerConnection({
   const transferAborts = new Set<() => void>();
   const probeTimer = scope.createTimer(() => void runProbe());
   const streamRestartTimer = scope.createTimer(
-    () => void Promise.allSettled([request(({ backend }) => backend.restartNetwork())]),
+    () => void Promise.allSettled([sendRequest(({ backend }) => backend.restartNetwork())]),
   );
   let isNetworkUp = true;
   let isForeground = true;
@@ -131,17 +131,17 @@ export function createServerConnection({
     timeoutMs?: number,
   ): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const timeoutTimer = scope.createTimer(abort);
+      const timeoutTimer = scope.createTimer(abortOperation);
       function cleanUp(): void {
-        aborts.delete(abort);
+        aborts.delete(abortOperation);
         timeoutTimer.cancel();
       }
-      function abort(): void {
+      function abortOperation(): void {
         cleanUp();
         reject(new FailureError({ reason: 'unreachable' }));
       }
-      if (scope.isClosed() || !store.getState().isOnline) return abort();
-      aborts.add(abort);
+      if (scope.isClosed() || !store.getState().isOnline) return abortOperation();
+      aborts.add(abortOperation);
       if (timeoutMs !== undefined) timeoutTimer.restart(timeoutMs);
       void loadServices()
         .then(operation)
@@ -151,7 +151,7 @@ export function createServerConnection({
     });
   }
 
-  async function request<Result>(
+  async function sendRequest<Result>(
     operation: Operation<Result>,
     timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<Result> {
@@ -196,7 +196,7 @@ export function createServerConnection({
       void Promise.allSettled([loadServices()]);
       diagnoseFailure();
     },
-    request,
+    request: sendRequest,
     async transfer(sizeBytes, operation) {
       const result = await runAbortable(
         transferAborts,

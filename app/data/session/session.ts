@@ -88,7 +88,7 @@ export async function openSession(
   base.scope.addCleanup(
     device.connectivity.watchForeground((isForeground) => {
       if (isForeground) countTracker.recount();
-      worker.wake();
+      worker.requestSync();
     }),
   );
   server.start();

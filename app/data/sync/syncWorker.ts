@@ -8,7 +8,7 @@ export interface SyncWorker {
   /** Syncs one item now, after any run for it that is in progress. */
   flushItem: (type: ItemType, id: string) => Promise<void>;
   /** Starts a pass without the typing delay, and ends the backoff of `id`, or of every item. */
-  wake: (id?: string) => void;
+  requestSync: (id?: string) => void;
 }
 
 /** Firestore sustains about one write a second to a document. */
@@ -47,7 +47,7 @@ export function startSyncWorker(context: SessionContext): SyncWorker {
 
   function startBackoff(id: string): void {
     const failureCount = failureCounts.get(id) ?? 0;
-    const timer = backoffTimers.get(id) ?? scope.createTimer(() => wake(id));
+    const timer = backoffTimers.get(id) ?? scope.createTimer(() => requestSync(id));
     timer.restart(Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
     backoffTimers.set(id, timer);
     failureCounts.set(id, failureCount + 1);
@@ -84,7 +84,7 @@ export function startSyncWorker(context: SessionContext): SyncWorker {
     }
   }
 
-  function wake(id?: string): void {
+  function requestSync(id?: string): void {
     for (const [itemId, timer] of backoffTimers) {
       if (id !== undefined && id !== itemId) continue;
       timer.cancel();
@@ -95,12 +95,12 @@ export function startSyncWorker(context: SessionContext): SyncWorker {
 
   store.subscribe((state, previous) => {
     if (!state.isOnline || state.drafts.size + state.fileChanges.size === 0) return;
-    if (!previous.isOnline || state.services !== previous.services) wake();
+    if (!previous.isOnline || state.services !== previous.services) requestSync();
     // A changed record can end a conflict, as when a locked item is returned.
     else if (state.drafts !== previous.drafts || state.records !== previous.records) {
       passTimer.startIfIdle(TYPING_DELAY_MS);
     }
   });
 
-  return { flushItem, wake };
+  return { flushItem, requestSync };
 }

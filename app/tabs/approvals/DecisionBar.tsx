@@ -39,9 +39,9 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
   const isSettled = useIsSettled(`${item.id} ${item.revision}`);
   const [sheetDecision, setSheetDecision] = useState<Decision>();
   const [approvalComment, setApprovalComment] = useState('');
-  const [objection, setObjection] = useState('');
+  const [refusalComment, setRefusalComment] = useState('');
   const [hasDecided, setHasDecided] = useState(false);
-  const sheetComment = sheetDecision === 'approve' ? approvalComment : objection;
+  const sheetComment = sheetDecision === 'approve' ? approvalComment : refusalComment;
 
   // An effect, so that a late reply does not advance once the user has opened another item.
   const notifyDecided = useEffectEvent(() => onDecided?.());
@@ -59,7 +59,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
     showToast(`${statusLabel}: ${joinDetails(formatItemAmount(seenItem), seenItem.owner_name)}`);
     setSheetDecision(undefined);
     setApprovalComment('');
-    setObjection('');
+    setRefusalComment('');
     setHasDecided(true);
   }
 
@@ -137,7 +137,7 @@ export function DecisionBar({ item, Container, onDecided }: Props): ReactElement
           decision={sheetDecision}
           item={item}
           comment={sheetComment}
-          onCommentChange={sheetDecision === 'approve' ? setApprovalComment : setObjection}
+          onCommentChange={sheetDecision === 'approve' ? setApprovalComment : setRefusalComment}
           onDecide={(seenItem) => applyDecision(seenItem, sheetDecision, sheetComment)}
           onClose={() => setSheetDecision(undefined)}
         />

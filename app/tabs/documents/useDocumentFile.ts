@@ -43,14 +43,14 @@ export function useDocumentFile(attachment: AttachmentView): DocumentFileState {
   const readBytes = useEffectEvent(() => commands.readAttachment(attachment));
   const reportProblem = useCallback((problem: DocumentProblem) => setResult({ problem }), []);
 
-  function retry(): void {
+  function retryLoad(): void {
     setResult({});
     setRetryCount(retryCount + 1);
   }
 
   if (isOnline !== wasOnline) {
     setWasOnline(isOnline);
-    if (isOnline && result.problem === 'load_failed') retry();
+    if (isOnline && result.problem === 'load_failed') retryLoad();
   }
 
   useEffect(() => {
@@ -78,7 +78,7 @@ export function useDocumentFile(attachment: AttachmentView): DocumentFileState {
     };
   }, [mime, isAbsent, retryCount]);
 
-  const actions = { retry, reportProblem };
+  const actions = { retry: retryLoad, reportProblem };
   if (isAbsent) return { problem: state, ...actions };
   if (result.problem === 'load_failed' && !isOnline) return { problem: 'offline', ...actions };
   return { ...result, ...actions };

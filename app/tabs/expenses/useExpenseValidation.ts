@@ -24,7 +24,7 @@ export function useExpenseValidation(
   const initialTrip = useItem('trip', initialTripId);
   const approvedTrips = useTrips({ status: 'approved' }).items;
 
-  function validate(values: ExpenseFormValues): FormErrors {
+  function validateValues(values: ExpenseFormValues): FormErrors {
     const errors = validateExpenseDraft(toExpenseContent(values), {
       trip: [initialTrip.record, ...approvedTrips].find((trip) => trip?.id === values.trip_id),
       category: categories.items.find((category) => category.id === values.category_id),
@@ -37,5 +37,5 @@ export function useExpenseValidation(
   const isLoading = [attachments, categories, initialTrip].some(
     ({ status }) => status === 'loading',
   );
-  return { attachments: attachments.items, isLoading, validate };
+  return { attachments: attachments.items, isLoading, validate: validateValues };
 }

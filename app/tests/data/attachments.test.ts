@@ -4,13 +4,13 @@ import {
   approver,
   getFailureReason,
   mountAttachments,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
 } from './support/scenario';
 
-async function attach(device, ...texts) {
+async function attachDocuments(device, ...texts) {
   await device.commands.saveDraft('expense', 'expense', buildExpenseContent());
   for (const text of texts) await device.commands.addAttachment('expense', buildDocument(text));
   const getAttachments = mountAttachments(device, 'expense');
@@ -21,7 +21,7 @@ async function attach(device, ...texts) {
 async function attachWithFailedUpload(...texts) {
   const device = await startDevice();
   device.network.injectOnce('put', 'failure');
-  return { device, listAttachments: await attach(device, ...texts) };
+  return { device, listAttachments: await attachDocuments(device, ...texts) };
 }
 
 function listStoredTexts() {
@@ -30,9 +30,9 @@ function listStoredTexts() {
 
 test('a file attached offline survives a kill and is uploaded once', async () => {
   const device = await startOfflineDevice();
-  await attach(device, 'taxi');
+  await attachDocuments(device, 'taxi');
   await device.restart();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('attachments')).toMatchObject([{ expense_id: 'expense', uploaded: true }]);
   expect(listStoredTexts()).toEqual(['taxi']);
@@ -41,7 +41,7 @@ test('a file attached offline survives a kill and is uploaded once', async () =>
 
 test('an unsent file is a copy under a relative name, independent of the picker', async () => {
   const device = await startOfflineDevice();
-  const [{ id }] = (await attach(device, 'taxi'))();
+  const [{ id }] = (await attachDocuments(device, 'taxi'))();
 
   expect(decodeText(device.storage.files.get(`employee/unsent/${id}`))).toBe('taxi');
 });
@@ -49,7 +49,7 @@ test('an unsent file is a copy under a relative name, independent of the picker'
 test('documents keep the order in which they were added', async () => {
   const device = await startDevice();
   const texts = ['one', 'two', 'three', 'four', 'five'];
-  const listAttachments = await attach(device, ...texts);
+  const listAttachments = await attachDocuments(device, ...texts);
 
   const contents = await Promise.all(listAttachments().map(device.commands.readAttachment));
   expect(contents.map(decodeText)).toEqual(texts);
@@ -84,7 +84,7 @@ test.each(['transact:attachments', 'put'])(
   async (step) => {
     const device = await startDevice();
     device.network.injectOnce(step, 'lostReply');
-    await attach(device, 'taxi');
+    await attachDocuments(device, 'taxi');
     await advanceTime(5000);
 
     expect(server.list('attachments')).toMatchObject([{ uploaded: true }]);
@@ -94,7 +94,10 @@ test.each(['transact:attachments', 'put'])(
 
 test('an upload that never answers times out', async () => {
   const mediaStore = { ...server.mediaStore, put: () => new Promise(() => undefined) };
-  const listAttachments = await attach(await startDevice(undefined, { mediaStore }), 'taxi');
+  const listAttachments = await attachDocuments(
+    await startDevice(undefined, { mediaStore }),
+    'taxi',
+  );
   expect(listAttachments()).toMatchObject([{ state: 'uploading' }]);
   await advanceTime(20_000);
 
@@ -103,9 +106,9 @@ test('an upload that never answers times out', async () => {
 
 test('a file whose bytes are gone is marked as lost, not as failed', async () => {
   const device = await startOfflineDevice();
-  const listAttachments = await attach(device, 'taxi');
+  const listAttachments = await attachDocuments(device, 'taxi');
   device.storage.files.clear();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(listAttachments()).toMatchObject([{ state: 'lost' }]);
   expect(server.list('attachments')).toEqual([]);
@@ -121,12 +124,12 @@ test('a file that another device has not uploaded yet is marked as elsewhere', a
 
 test('a document removed offline disappears at once, and from the server later', async () => {
   const device = await startDevice();
-  const listAttachments = await attach(device, 'taxi', 'hotel');
+  const listAttachments = await attachDocuments(device, 'taxi', 'hotel');
   device.setNetwork('disconnected');
   await device.commands.removeAttachment('expense', listAttachments()[0].id);
   expect(listAttachments()).toHaveLength(1);
   await device.restart();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('attachments')).toHaveLength(1);
   expect(listStoredTexts()).toEqual(['hotel']);
@@ -138,15 +141,15 @@ test('a document removed during its upload does not stay on the server', async (
     return server.mediaStore.put(expenseId, file);
   };
   const device = await startDevice(undefined, { mediaStore: { ...server.mediaStore, put } });
-  const listAttachments = await attach(device, 'taxi');
+  const listAttachments = await attachDocuments(device, 'taxi');
 
   expect([...listAttachments(), ...server.list('attachments'), ...server.files]).toEqual([]);
 });
 
 test('concurrent and later reads of a document share one download', async () => {
-  await attach(await startDevice(), 'taxi');
+  await attachDocuments(await startDevice(), 'taxi');
   const device = await startDevice();
-  const [attachment] = (await attach(device))();
+  const [attachment] = (await attachDocuments(device))();
   const read = () => device.commands.readAttachment(attachment);
   await Promise.all([read(), read()]);
 
@@ -156,7 +159,7 @@ test('concurrent and later reads of a document share one download', async () => 
 
 test('an uploaded document can be read offline after a restart', async () => {
   const device = await startDevice();
-  const [attachment] = (await attach(device, 'taxi'))();
+  const [attachment] = (await attachDocuments(device, 'taxi'))();
   device.setNetwork('disconnected');
   await device.restart();
 
@@ -165,7 +168,7 @@ test('an uploaded document can be read offline after a restart', async () => {
 
 test('cached documents take at most 50 MB', async () => {
   const device = await startDevice();
-  await attach(device);
+  await attachDocuments(device);
   const document = { mime: 'application/pdf', bytes: new Uint8Array(10 * 1024 * 1024) };
   for (let index = 0; index < 8; index += 1)
     await device.commands.addAttachment('expense', document);
@@ -178,7 +181,7 @@ test('cached documents take at most 50 MB', async () => {
 describe('without a MediaStore', () => {
   test('files stay on the device', async () => {
     const device = await startDevice(undefined, { mediaStore: undefined });
-    const listAttachments = await attach(device, 'taxi');
+    const listAttachments = await attachDocuments(device, 'taxi');
 
     expect(listAttachments()).toMatchObject([{ state: 'waiting' }]);
     expect(server.list('attachments')).toEqual([]);
@@ -186,7 +189,7 @@ describe('without a MediaStore', () => {
 
   test('Submit fails with media_store_missing', async () => {
     const device = await startDevice(undefined, { mediaStore: undefined });
-    await attach(device, 'taxi');
+    await attachDocuments(device, 'taxi');
 
     const submission = device.commands.submitItem('expense', 'expense');
     expect(await getFailureReason(submission)).toBe('media_store_missing');
@@ -194,7 +197,7 @@ describe('without a MediaStore', () => {
 });
 
 test("a reviewer's cached documents are not shown online until the server confirms them", async () => {
-  await attach(await startDevice(), 'taxi');
+  await attachDocuments(await startDevice(), 'taxi');
   const reviewerDevice = await startDevice(approver);
   const getAttachments = mountAttachments(reviewerDevice, 'expense');
   await advanceTime();
@@ -210,7 +213,7 @@ test("a reviewer's cached documents are not shown online until the server confir
 test('removing a document whose record another device deleted removes its file too', async () => {
   const device = await startDevice();
   device.network.injectOnce('put', 'lostReply');
-  const [{ id }] = (await attach(device, 'taxi'))();
+  const [{ id }] = (await attachDocuments(device, 'taxi'))();
   server.delete('attachments', id);
   await device.commands.removeAttachment('expense', id);
   await advanceTime();
@@ -221,7 +224,7 @@ test('removing a document whose record another device deleted removes its file t
 test('a file stored just as another device discards its expense does not stay on the server', async () => {
   const device = await startDevice();
   device.network.injectOnce('put', 'lostReply');
-  const [{ id }] = (await attach(device, 'taxi'))();
+  const [{ id }] = (await attachDocuments(device, 'taxi'))();
   server.delete('attachments', id);
   server.delete('expenses', 'expense');
   await advanceTime(10_000);

@@ -4,7 +4,7 @@ import {
   advanceTime,
   employee,
   getFailureReason,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -37,7 +37,7 @@ async function createConflict(changeRemotely) {
   const device = await startOfflineDevice();
   await saveMerchant(device, 'Local');
   changeRemotely();
-  await reconnect(device);
+  await reconnectDevice(device);
   return device;
 }
 
@@ -102,7 +102,7 @@ test('an edit based on a revision that a restored database lacks becomes a confl
   await saveMerchant(device, 'Local');
   editRemotely();
   await device.restart();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(getConflict(device).remote).toMatchObject({ merchant: 'Remote', revision: 2 });
 });
@@ -122,7 +122,7 @@ describe.each([
     const device = await startOfflineDevice();
     await device.commands.addAttachment('expense', buildDocument('hotel bill'));
     changeRemotely();
-    await reconnect(device);
+    await reconnectDevice(device);
     const newId = await resolveConflict(device, 'local');
 
     expect(server.list('attachments')).toMatchObject([{ expense_id: newId, uploaded: true }]);
@@ -147,7 +147,7 @@ describe('two browser tabs that edit one draft offline', () => {
 
   test('keep both texts after both are closed', async () => {
     const tab = await editInTwoTabsAndReopen();
-    await reconnect(tab);
+    await reconnectDevice(tab);
 
     expect(getConflict(tab)).toMatchObject({
       local: { merchant: 'First tab' },
@@ -158,7 +158,7 @@ describe('two browser tabs that edit one draft offline', () => {
   test('keep the older text while the newer one is edited further', async () => {
     const tab = await editInTwoTabsAndReopen();
     const closeEditor = tab.commands.beginEditing('expense', 'expense');
-    await reconnect(tab);
+    await reconnectDevice(tab);
     await saveMerchant(tab, 'Second tab, continued');
     closeEditor();
     await advanceTime();

@@ -4,7 +4,7 @@ import {
   advanceTime,
   employee,
   getFailureReason,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -60,7 +60,7 @@ test('a probe that hung before reconnection does not make the device offline aga
   const device = await startDevice();
   device.setNetwork('hanging');
   await advanceTime(60_000);
-  await reconnect(device);
+  await reconnectDevice(device);
   const onlineStates = new Set();
   device.session.store.subscribe(({ isOnline }) => onlineStates.add(isOnline));
   await advanceTime(20_000);
@@ -75,7 +75,7 @@ test("reconnection restarts Firestore's network", async () => {
   };
   const device = await startDevice(employee, { backend });
   device.setNetwork('disconnected');
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(backend.restartNetwork).toHaveBeenCalledTimes(1);
 });
@@ -83,7 +83,7 @@ test("reconnection restarts Firestore's network", async () => {
 test('changes made elsewhere during an offline period arrive on reconnection', async () => {
   const device = await startOfflineDevice();
   server.put('travelRequests', buildTrip(employee, { id: 'trip' }));
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(device.getItem('trip', 'trip')).toBeDefined();
 });

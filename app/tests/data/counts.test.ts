@@ -4,7 +4,7 @@ import {
   admin,
   advanceTime,
   employee,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -42,7 +42,7 @@ describe('with a short history', () => {
     device.commands.markNotificationRead('notification');
     expect(mountCounts(device)().unread).toBe(0);
     await device.restart();
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(server.get('notifications', 'notification').read).toBe(true);
   });
@@ -87,7 +87,7 @@ describe('with 2,000 of everything', () => {
     await device.commands.saveDraft('trip', 'trip', buildTripContent());
     const draftCounts = new Set();
     device.session.store.subscribe(() => draftCounts.add(getCounts().drafts));
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect([...draftCounts]).toEqual([1001]);
   });

@@ -2,7 +2,7 @@ import { createCountsView } from '../../data/views/countsView';
 import { createMemoryBackend } from '../support/memoryBackend';
 import fixture from './fixtures/deviceFormat1.json';
 import { buildDocument, decodeText } from './support/records';
-import { mountList, reconnect, server } from './support/scenario';
+import { mountList, reconnectDevice, server } from './support/scenario';
 import { TestDevice } from './support/testDevice';
 
 // The fixture stands for the devices of released versions. Never edit it: add a migration.
@@ -45,7 +45,7 @@ describe('a device in format version 1', () => {
   });
 
   test('sends its new, edited and discarded drafts', async () => {
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(server.list('travelRequests')).toMatchObject([
       { id: 'approved-trip' },
@@ -55,7 +55,7 @@ describe('a device in format version 1', () => {
   });
 
   test('sends its added and removed files', async () => {
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(server.list('attachments')).toMatchObject([{ id: 'unsent-file', uploaded: true }]);
     expect([...server.files.values()].map(decodeText)).toEqual(['dinner receipt']);

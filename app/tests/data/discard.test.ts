@@ -3,7 +3,7 @@ import {
   advanceTime,
   employee,
   getFailureReason,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -24,7 +24,7 @@ test('a draft discarded offline stays hidden after a restart', async () => {
 });
 
 test('a draft discarded offline is deleted on reconnection', async () => {
-  await reconnect(await discardOffline());
+  await reconnectDevice(await discardOffline());
 
   expect(server.list('expenses')).toEqual([]);
 });
@@ -66,7 +66,7 @@ test('a draft whose creation was not confirmed is deleted from the server too', 
 test('an edit on another device cancels a discard', async () => {
   const device = await discardOffline();
   server.update('expenses', 'expense', { merchant: 'Edited elsewhere', revision: 2 });
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(device.getItem('expense', 'expense').merchant).toBe('Edited elsewhere');
 });
@@ -76,7 +76,7 @@ test('a receipt added on another device cancels an earlier discard', async () =>
   const otherDevice = await startDevice();
   await otherDevice.commands.addAttachment('expense', buildDocument());
   await advanceTime();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(device.getItem('expense', 'expense')).toBeDefined();
   expect(server.files.size).toBe(1);
@@ -107,7 +107,7 @@ test('a returned item cannot be discarded', async () => {
 test('a discard covers earlier files that the device never loaded', async () => {
   server.put('expenses', buildExpense(employee, { id: 'expense' }));
   await (await startDevice()).commands.addAttachment('expense', buildDocument());
-  await reconnect(await discardOffline());
+  await reconnectDevice(await discardOffline());
 
   expect([...server.list('expenses'), ...server.files]).toEqual([]);
 });
@@ -119,7 +119,7 @@ test('a receipt that another device uploads during a discard restores the draft'
     await otherDevice.commands.addAttachment('expense', buildDocument());
     return new Promise((resolve) => setTimeout(resolve, 500, []));
   });
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('expenses')).toMatchObject([{ id: 'expense', merchant: 'Taxi' }]);
   expect(server.list('attachments')).toMatchObject([{ expense_id: 'expense', uploaded: true }]);

@@ -3,7 +3,7 @@ import {
   advanceTime,
   employee,
   mountList,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -26,7 +26,7 @@ test('a draft saved offline is listed after a restart', async () => {
 test('a draft saved offline reaches the server on reconnection, still as a draft', async () => {
   const device = await startOfflineDevice();
   await savePurpose(device, 'Trade fair');
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('travelRequests')).toMatchObject([{ purpose: 'Trade fair', status: 'draft' }]);
   expect(device.getDraftState('trip', 'trip').location).toBe('server');

@@ -10,7 +10,7 @@ import {
   colleague,
   employee,
   mountList,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -114,7 +114,7 @@ test('a cached item that was deleted meanwhile disappears on reconnection', asyn
   server.put('travelRequests', buildTrip(employee, { id: 'trip' }));
   const device = await startOfflineDevice();
   server.delete('travelRequests', 'trip');
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(mountList(device, (queries) => queries.trips())().items).toEqual([]);
 });

@@ -3,7 +3,7 @@ import {
   advanceTime,
   employee,
   getFailureReason,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
 } from './support/scenario';
@@ -31,7 +31,7 @@ test('an upload that starves the probes is sent once', async () => {
   device.setNetwork('hanging');
   await advanceTime(97_999);
   expect(device.state.isOnline).toBe(false);
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('attachments')).toMatchObject([{ uploaded: true }]);
   expect(device.network.requestCounts.put).toBe(1);
@@ -41,7 +41,7 @@ test('an upload that hung during an outage starts again on reconnection', async 
   const device = await startSlowUpload(1e9);
   device.setNetwork('hanging');
   await advanceTime(70_000);
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('attachments')).toMatchObject([{ uploaded: true }]);
 });

@@ -5,7 +5,7 @@ import {
   employee,
   getFailureReason,
   mountList,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -94,7 +94,7 @@ describe('with full storage', () => {
   test('a draft that was not saved still reaches the server', async () => {
     device.storage.maxLength = 0;
     await getFailureReason(saveTrip(device));
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(device.getDraftState('trip', 'draft')).toEqual({
       location: 'server',
@@ -133,7 +133,7 @@ describe.each([
 
   test('is fetched again', async () => {
     expect(device.getItem('trip', 'trip')).toBeUndefined();
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(device.getItem('trip', 'trip')).toEqual(server.get('travelRequests', 'trip'));
   });
@@ -144,7 +144,7 @@ test('a damaged draft entry does not affect the others, and is not deleted', asy
   await saveTrip(device);
   device.storage.entries.set(`${PREFIX}/drafts/damaged`, '{"type":"tr');
   await device.restart();
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(server.list('travelRequests')).toHaveLength(1);
   expect(device.storage.listKeys('/drafts/')).toEqual([`${PREFIX}/drafts/damaged`]);

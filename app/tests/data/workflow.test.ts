@@ -6,7 +6,7 @@ import {
   employee,
   getFailureReason,
   mountList,
-  reconnect,
+  reconnectDevice,
   server,
   startDevice,
   startOfflineDevice,
@@ -64,7 +64,7 @@ describe('submitting a trip', () => {
     const device = await startWithTripDraft();
     device.setNetwork('disconnected');
     expect(await getFailureReason(device.commands.submitItem('trip', 'trip'))).toBe('unreachable');
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect(server.get('travelRequests', 'trip').status).toBe('draft');
   });
@@ -156,7 +156,7 @@ describe('an expense with an unsent receipt', () => {
     const device = await startOfflineDevice();
     const expense = await saveExpense(device);
     device.storage.files.clear();
-    await reconnect(device);
+    await reconnectDevice(device);
 
     expect((await device.commands.findSubmitErrors(expense)).documents).toMatch(/pick it again/);
   });

@@ -20,7 +20,9 @@ beforeEach(async () => {
   await AsyncStorage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user));
 });
 
-async function launch(loadServices = async () => ({ backend: createMemoryBackend(server, user) })) {
+async function launchSession(
+  loadServices = async () => ({ backend: createMemoryBackend(server, user) }),
+) {
   const auth = createAuthController(loadServices);
   await jest.advanceTimersByTimeAsync(0);
   const wrapper = ({ children }) => (
@@ -34,17 +36,17 @@ async function launch(loadServices = async () => ({ backend: createMemoryBackend
 }
 
 test('drafts and cached trips show while the services are still loading', async () => {
-  const { result, unmount } = await launch();
+  const { result, unmount } = await launchSession();
   const content = buildTripContent({ purpose: 'Typed' });
   await act(() => result.current.commands.saveDraft('trip', 'draft', content));
   unmount();
 
-  const { trips } = (await launch(() => new Promise(() => undefined))).result.current;
+  const { trips } = (await launchSession(() => new Promise(() => undefined))).result.current;
   expect(trips.items).toMatchObject([{ purpose: 'Typed' }, { purpose: 'Cached' }]);
 });
 
 test('unmounting stops every listener', async () => {
-  const { unmount } = await launch();
+  const { unmount } = await launchSession();
   expect(server.listeners.size).toBeGreaterThan(0);
   unmount();
   await jest.advanceTimersByTimeAsync(0);

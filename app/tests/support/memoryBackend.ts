@@ -109,9 +109,9 @@ export function createMemoryBackend(server: MemoryServer, signedInUser?: User): 
     return evaluateQuery(query, server.list(query.collection)).slice(0, limit);
   }
 
-  function watch(collection, read, { onValue, onError }) {
+  function watchRecords(collection, read, { onValue, onError }) {
     let previous;
-    function deliver(): void {
+    function deliverResult(): void {
       if (!server.listeners.has(listener)) return;
       let records;
       try {
@@ -126,7 +126,7 @@ export function createMemoryBackend(server: MemoryServer, signedInUser?: User): 
       previous = new Set(records);
       onValue(records);
     }
-    const listener = { collection, notify: () => void Promise.resolve().then(deliver) };
+    const listener = { collection, notify: () => void Promise.resolve().then(deliverResult) };
     server.listeners.add(listener);
     listener.notify();
     return () => void server.listeners.delete(listener);
@@ -148,9 +148,9 @@ export function createMemoryBackend(server: MemoryServer, signedInUser?: User): 
       return handler(input, server.get('users', tokenUser?.id));
     },
     watchQuery: (query, limit, observer) =>
-      watch(query.collection, () => runQuery(query, limit), observer),
+      watchRecords(query.collection, () => runQuery(query, limit), observer),
     watchRecord: (collection, id, observer) =>
-      watch(collection, () => [readRecord(collection, id)].filter(Boolean), {
+      watchRecords(collection, () => [readRecord(collection, id)].filter(Boolean), {
         onValue: ([record]) => observer.onValue(record),
         onError: observer.onError,
       }),

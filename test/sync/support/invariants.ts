@@ -9,7 +9,7 @@ import { waitUntil } from './environment';
 import { describeAction, listTokens } from './model';
 import { listClients, type World } from './world';
 
-function subtract(values: Iterable<string>, excludedValues: Iterable<string>): string[] {
+function subtractValues(values: Iterable<string>, excludedValues: Iterable<string>): string[] {
   const excluded = new Set(excludedValues);
   return [...values].filter((value) => !excluded.has(value));
 }
@@ -24,7 +24,7 @@ export function expectOnlyOwnData({ state, storage }: TestDevice): void {
         ![id, owner_id, user_id, ...reviewer_ids].includes(userId),
     );
   const ownKeys = storage.listKeys(`/users/${userId}/`);
-  const foreignCacheKeys = subtract(storage.listKeys('/cache/'), ownKeys);
+  const foreignCacheKeys = subtractValues(storage.listKeys('/cache/'), ownKeys);
   const foreignChangeIds = [...state.drafts.keys(), ...state.fileChanges.keys()].filter(
     (id) => !ownKeys.some((key) => key.includes(id)),
   );
@@ -47,10 +47,10 @@ function expectEachEditAndFileOnce({ model, environment }: World, items: Item[],
   const recordedPaths = attachments.map(({ object_path }) => object_path);
 
   expect({
-    lost: subtract(model.requiredTokens, storedTokens),
+    lost: subtractValues(model.requiredTokens, storedTokens),
     doubled: storedTokens.filter((token, index) => token === storedTokens[index - 1]),
-    neverSaved: subtract(storedTokens, model.savedTokens),
-    filesWithoutRecord: subtract(files.keys(), recordedPaths),
+    neverSaved: subtractValues(storedTokens, model.savedTokens),
+    filesWithoutRecord: subtractValues(files.keys(), recordedPaths),
   }).toEqual({ lost: [], doubled: [], neverSaved: [], filesWithoutRecord: [] });
 }
 
@@ -71,8 +71,8 @@ function expectOnlyRequestedActions({ model, tripId }: World, items: Item[]): vo
       timeline.map(({ action, actor_id }, index) => describeAction(id, action, actor_id, index)),
     );
   expect({
-    notRequested: subtract(storedActions, model.attemptedActions),
-    lost: subtract(model.confirmedActions, storedActions),
+    notRequested: subtractValues(storedActions, model.attemptedActions),
+    lost: subtractValues(model.confirmedActions, storedActions),
   }).toEqual({ notRequested: [], lost: [] });
 }
 

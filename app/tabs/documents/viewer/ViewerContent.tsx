@@ -8,12 +8,13 @@ import { DocumentFrame } from '../DocumentFrame';
 import { IS_PDF_ZOOM_CONTROLLED, PdfView } from './PdfView';
 import { PhotoView } from './PhotoView';
 import type { PagePosition } from './types';
-import { clamp, MAX_ZOOM, MIN_ZOOM, type ZoomProps } from './zoom';
+import { clampValue, MAX_ZOOM, MIN_ZOOM, type ZoomProps } from './zoom';
 
 const ZOOM_STEP = 1.5;
 
 function ZoomButtons({ zoom, onZoomChange }: ZoomProps): ReactElement {
-  const zoomBy = (factor: number): void => onZoomChange(clamp(zoom * factor, MIN_ZOOM, MAX_ZOOM));
+  const zoomBy = (factor: number): void =>
+    onZoomChange(clampValue(zoom * factor, MIN_ZOOM, MAX_ZOOM));
   // Not `disabled`, which would drop the keyboard focus as the limit is reached.
   const limitProps = { 'aria-disabled': true, opacity: 0.4 };
   return (

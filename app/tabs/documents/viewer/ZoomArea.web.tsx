@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, type PointerEvent, type ReactElement } from 'r
 
 import { usePinch } from './usePinch';
 import {
-  clamp,
+  clampValue,
   getDoubleTapZoom,
   MAX_ZOOM,
   MIN_ZOOM,
@@ -65,7 +65,7 @@ export function ZoomArea(props: Props): ReactElement {
   }
 
   usePinch(scrollerRef, (scaleChange, focus) =>
-    requestZoom(clamp(requestedZoomRef.current * scaleChange, MIN_ZOOM, MAX_ZOOM), focus),
+    requestZoom(clampValue(requestedZoomRef.current * scaleChange, MIN_ZOOM, MAX_ZOOM), focus),
   );
 
   return (

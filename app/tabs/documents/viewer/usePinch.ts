@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 
-import { clamp, type Point } from './zoom';
+import { clampValue, type Point } from './zoom';
 
 /** A mouse wheel reports about 100 a notch, which unclamped would nearly triple the zoom. */
 const MAX_WHEEL_DELTA = 25;
@@ -36,7 +36,7 @@ export function usePinch(
     function handleWheel(event: WheelEvent): void {
       if (!event.ctrlKey) return;
       event.preventDefault();
-      const delta = clamp(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
+      const delta = clampValue(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
       reportPinch(Math.exp(-delta / 100), { x: event.clientX, y: event.clientY });
     }
 

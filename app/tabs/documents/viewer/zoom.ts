@@ -25,7 +25,7 @@ export interface ZoomAreaProps extends ZoomProps {
   children: ReactNode;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 

@@ -1,7 +1,7 @@
 import { Animated } from 'react-native';
 
 import type { Size } from '../../../device/documents/types';
-import { clamp, MAX_ZOOM, MIN_ZOOM, type Point } from './zoom';
+import { clampValue, MAX_ZOOM, MIN_ZOOM, type Point } from './zoom';
 
 interface ZoomTransform {
   /** Animated values, so that a gesture moves the content without rendering. */
@@ -25,15 +25,15 @@ export function createZoomTransform(viewport: Size, contentSize: Size): ZoomTran
     const maxX = Math.max(0, (contentSize.width * zoom - viewport.width) / 2);
     const maxY = Math.max(0, (contentSize.height * zoom - viewport.height) / 2);
     offset = {
-      x: clamp(offset.x + distance.x, -maxX, maxX),
-      y: clamp(offset.y + distance.y, -maxY, maxY),
+      x: clampValue(offset.x + distance.x, -maxX, maxX),
+      y: clampValue(offset.y + distance.y, -maxY, maxY),
     };
     translation.setValue(offset);
   }
 
   function zoomTo(requestedZoom: number, focus = center): void {
     const previousZoom = zoom;
-    zoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+    zoom = clampValue(requestedZoom, MIN_ZOOM, MAX_ZOOM);
     scale.setValue(zoom);
     const growth = zoom / previousZoom - 1;
     panBy({

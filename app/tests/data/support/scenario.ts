@@ -56,7 +56,7 @@ export async function startOfflineDevice(user = employee): Promise<TestDevice> {
   return device;
 }
 
-export async function reconnect(device: TestDevice): Promise<void> {
+export async function reconnectDevice(device: TestDevice): Promise<void> {
   device.setNetwork('up');
   await advanceTime();
 }
