@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from './metrics';
 export const HEADING_FONT_NAME = 'Fraunces_600SemiBold';
 
 export const BODY_FONT_FAMILY = Platform.select({
-  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, system-ui, sans-serif',
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Inter, Roboto, Arial, sans-serif',
   default: 'System',
 });
 
