@@ -106,7 +106,7 @@ export async function dropObsoleteFileChanges(
   expenseId: string,
   isDeleted: boolean,
 ): Promise<void> {
-  const { store, server, fileChanges } = context;
+  const { store, fileChanges } = context;
   for (const change of fileChanges.list(expenseId)) {
     // The record of an unfinished upload would otherwise outlive its deleted expense.
     const record = await transactAttachment(context, change.attachment.id, (current) =>
