@@ -4,7 +4,7 @@ import { SCENARIOS } from '../e2e/screenStates/scenarios';
 import { test } from '../e2e/support';
 
 const OUTPUT_DIRECTORY = '.local/screenshots';
-/** Time for a receipt that a wider layout reveals to be fetched and drawn. */
+/** Time for a loaded receipt to be decoded and drawn. */
 const SETTLE_TIME_MS = 250;
 
 const APPEARANCES = {

@@ -8,6 +8,15 @@ export interface Appearance {
 
 export const DEFAULT_APPEARANCE: Appearance = { width: 390, colorScheme: 'light' };
 
+function waitForRedraw(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
+      ),
+  );
+}
+
 /** Changes the window and system settings of an open page, and waits until it has redrawn. */
 export async function setAppearance(
   page: Page,
@@ -20,10 +29,8 @@ export async function setAppearance(
     `${textPercent}%`,
   );
   await expect(page.locator(`#root .t_${colorScheme}`).first()).toBeAttached();
-  await page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
-      ),
-  );
+  await waitForRedraw(page);
+  // A wider layout can reveal a receipt.
+  await expect(page.getByRole('progressbar', { name: 'Loading document' })).toHaveCount(0);
+  await waitForRedraw(page);
 }
